@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { latLngSchema, recordFields, shortTextSchema } from './fields';
+
+export const LANDSCAPE_TYPES = ['turf', 'shrub', 'native', 'hardscape', 'other'] as const;
+export type LandscapeType = (typeof LANDSCAPE_TYPES)[number];
+
+export const LANDSCAPE_TYPE_LABELS: Record<LandscapeType, string> = {
+  turf: 'Turf',
+  shrub: 'Shrub',
+  native: 'Native',
+  hardscape: 'Hardscape',
+  other: 'Other',
+};
+
+export const areaSchema = z.object({
+  ...recordFields,
+  name: shortTextSchema,
+  landscapeType: z.enum(LANDSCAPE_TYPES),
+  colorHex: z.string().regex(/^#[0-9a-fA-F]{6}$/, 'Use a colour in #RRGGBB form'),
+  method: z.enum(['tap', 'walk']),
+  vertices: z.array(latLngSchema).min(3).max(LIMITS.areaVertexCount),
+  areaM2: z.number().nonnegative(),
+  perimeterM: z.number().nonnegative(),
+  /** Typical GPS accuracy of the walked vertices, or null when none was walked. */
+  accuracyM: z.number().nonnegative().nullable().default(null),
+});
+export type Area = z.infer<typeof areaSchema>;
