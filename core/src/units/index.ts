@@ -1,4 +1,5 @@
 export * from './area';
+export * from './formatDate';
 export * from './formatNumber';
 export * from './length';
 export * from './numberTextSchema';

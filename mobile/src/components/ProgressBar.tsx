@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../theme';
+
+interface ProgressBarProps {
+  /** The screen-reader label. */
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps) {
+  const percent = Math.round(Math.min(1, fraction) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.outline,
+    overflow: 'hidden',
+  },
+  fill: { height: '100%', backgroundColor: colors.primary },
+});
