@@ -1,0 +1,14 @@
+import { UiProvider } from './src/components/UiProvider';
+import type { Ports } from './src/device/ports';
+import { PortsContext } from './src/device/PortsContext';
+import { RootNavigator } from './src/navigation/RootNavigator';
+
+export function App({ ports }: { ports: Ports }) {
+  return (
+    <PortsContext value={ports}>
+      <UiProvider>
+        <RootNavigator />
+      </UiProvider>
+    </PortsContext>
+  );
+}
