@@ -1,1 +1,11 @@
-export {};
+export * from './angles';
+export * from './greatCircle';
+export * from './isPointInPolygon';
+export { createLocalProjection, type LocalPoint, type LocalProjection } from './localProjection';
+export {
+  measureArea,
+  MIN_VERTEX_COUNT,
+  SHAPE_ERROR_MESSAGES,
+  type AreaMeasurement,
+} from './measureArea';
+export * from './throwPoint';
