@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Swardline</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <noscript>Swardline needs JavaScript. Turn it on and reload this page.</noscript>
+    <script type="module" src="/src/office/main.tsx"></script>
+  </body>
+</html>

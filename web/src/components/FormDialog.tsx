@@ -1,0 +1,28 @@
+import type { FieldValues } from 'react-hook-form';
+import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
+import { Dialog, type DialogProps } from './Dialog';
+import { Form, type FormProps } from './Form';
+
+type FormDialogProps<Values extends FieldValues, Output> = DialogProps &
+  Omit<FormProps<Values, Output>, 'onCancel'>;
+
+/** A form in a dialog. It asks before discarding changes. `onSubmit` closes it after saving. */
+export function FormDialog<Values extends FieldValues, Output>({
+  title,
+  isWide,
+  onClose,
+  ...formProps
+}: FormDialogProps<Values, Output>) {
+  const confirm = useConfirm();
+  const { isDirty } = formProps.form.formState;
+
+  async function requestClose() {
+    if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
+  }
+
+  return (
+    <Dialog title={title} isWide={isWide} onClose={requestClose}>
+      <Form {...formProps} onCancel={requestClose} />
+    </Dialog>
+  );
+}
