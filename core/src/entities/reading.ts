@@ -17,16 +17,30 @@ export const storedRecommendationSchema = z.object({
 });
 export type StoredRecommendation = z.infer<typeof storedRecommendationSchema>;
 
+const dialValueSchema = z.number().nonnegative('A reading cannot be negative').max(MAX_METER_VALUE);
+
+/** The inputs of a baseline's `carryOver`, kept so that it can follow a changed previous reading. */
+const dialChangeSchema = z.object({
+  kind: z.enum(['rollover', 'replacement']),
+  /** The previous reading's value when the user confirmed the change. */
+  previousValue: dialValueSchema,
+  oldFinalValue: dialValueSchema.nullable(),
+  newStartValue: dialValueSchema.nullable(),
+});
+export type DialChange = z.infer<typeof dialChangeSchema>;
+
 export const readingSchema = z.object({
   ...recordFields,
   meterId: idSchema,
-  value: z.number().nonnegative('A reading cannot be negative').max(MAX_METER_VALUE),
+  value: dialValueSchema,
   readAt: timestampSchema,
   photoId: idSchema.nullable().default(null),
   /** True after a rollover or replacement: `value` is not comparable with the previous reading. */
   baseline: z.boolean().default(false),
   /** For a baseline, the dial units used since the previous reading, or null when unknown. */
-  carryOver: z.number().nonnegative().max(MAX_METER_VALUE).nullable().default(null),
+  carryOver: dialValueSchema.nullable().default(null),
+  /** When set, usage is computed from it and `carryOver` is only the value at the time of saving. */
+  dialChange: dialChangeSchema.nullable().default(null),
   recommendation: storedRecommendationSchema.nullable().default(null),
 });
 export type Reading = z.infer<typeof readingSchema>;

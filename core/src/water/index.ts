@@ -1,1 +1,5 @@
-export {};
+export * from './budgets';
+export * from './intervals';
+export * from './projectTime';
+export * from './recommend';
+export * from './volume';

@@ -1,0 +1,68 @@
+import { tzOffset } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar day in a project's time zone. Every `month` in this folder is in YYYY-MM format. */
+export interface ProjectDay {
+  month: string;
+  dayOfMonth: number;
+}
+
+/** Includes `startMs` and excludes `endMs`. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+/** Each offset lookup calls Intl, which is a slow polyfill on Hermes. */
+const dayStartCache = new Map<string, number>();
+
+function getOffsetMs(timeMs: number, timeZone: string): number {
+  const offsetMinutes = tzOffset(timeZone, new Date(timeMs));
+  if (Number.isNaN(offsetMinutes)) {
+    throw new RangeError(`No UTC offset for timeZone "${timeZone}" at timeMs ${timeMs}`);
+  }
+  return offsetMinutes * millisecondsInMinute;
+}
+
+export function getProjectDay(timeMs: number, timeZone: string): ProjectDay {
+  const wallClock = new Date(timeMs + getOffsetMs(timeMs, timeZone));
+  return {
+    month: wallClock.toISOString().slice(0, 'YYYY-MM'.length),
+    dayOfMonth: wallClock.getUTCDate(),
+  };
+}
+
+/** A clock change can skip or repeat midnight, so the offsets on both sides of it are tried. */
+function computeDayStartMs({ month, dayOfMonth }: ProjectDay, timeZone: string): number {
+  const utcMidnightMs = Date.parse(`${month}-01`) + (dayOfMonth - 1) * millisecondsInDay;
+  const candidatesMs = [-millisecondsInDay, millisecondsInDay]
+    .map((shiftMs) => utcMidnightMs - getOffsetMs(utcMidnightMs + shiftMs, timeZone))
+    .filter((timeMs) => timeMs + getOffsetMs(timeMs, timeZone) >= utcMidnightMs);
+  return Math.min(...candidatesMs);
+}
+
+export function getDayStartMs(day: ProjectDay, timeZone: string): number {
+  const cacheKey = `${timeZone} ${day.month} ${day.dayOfMonth}`;
+  const startMs = dayStartCache.get(cacheKey) ?? computeDayStartMs(day, timeZone);
+  dayStartCache.set(cacheKey, startMs);
+  return startMs;
+}
+
+export function getMonthRange(month: string, timeZone: string): TimeRange {
+  return {
+    startMs: getDayStartMs({ month, dayOfMonth: 1 }, timeZone),
+    endMs: getDayStartMs({ month: shiftMonth(month, 1), dayOfMonth: 1 }, timeZone),
+  };
+}
+
+export function getMonthDayCount(month: string): number {
+  return getDaysInMonth(parseISO(month));
+}
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
