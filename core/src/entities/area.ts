@@ -22,7 +22,7 @@ export const areaSchema = z.object({
   vertices: z.array(latLngSchema).min(3).max(LIMITS.areaVertexCount),
   areaM2: z.number().nonnegative(),
   perimeterM: z.number().nonnegative(),
-  /** Typical GPS accuracy of the walked vertices, or null when none was walked. */
+  /** Mean GPS accuracy of the vertices, where a tapped vertex counts as 0. Null when none was walked. */
   accuracyM: z.number().nonnegative().nullable().default(null),
 });
 export type Area = z.infer<typeof areaSchema>;

@@ -9,3 +9,7 @@ export {
   type AreaMeasurement,
 } from './measureArea';
 export * from './throwPoint';
+export * from './areaForm';
+export { createAreaGeometry, getShapeVertices, type AreaGeometry } from './areaGeometry';
+export * from './areaTotals';
+export * from './shapeEditor';
