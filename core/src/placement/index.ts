@@ -1,1 +1,6 @@
-export {};
+export * from './averaging';
+export * from './compass';
+export * from './createPlacement';
+export * from './fixQuality';
+export * from './magneticHeading';
+export * from './throwForm';
