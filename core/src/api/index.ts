@@ -1,1 +1,13 @@
-export {};
+export * from './ApiError';
+export * from './client';
+export type { DownloadRequest, UploadFile } from './endpoints/media';
+export * from './schemas/auth';
+export * from './schemas/error';
+export * from './schemas/media';
+export * from './schemas/projects';
+export * from './schemas/sharing';
+export * from './schemas/species';
+export * from './schemas/sync';
+export * from './schemas/users';
+export type { TokenStore } from './sessionManager';
+export { API_TIMEOUT_MS } from './transport';
