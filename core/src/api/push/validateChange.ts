@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { RECORD_SCHEMAS, type TaggedRecord } from '../../entities';
+import { measureArea, SHAPE_ERROR_MESSAGES } from '../../geo';
+import { pushChangeSchema, type PushRejection } from '../schemas/sync';
+
+/** Allows for the error that remains after a phone has corrected its clock. */
+const READING_CLOCK_TOLERANCE_MS = 10 * 60_000;
+
+const recordIdSchema = z.object({ record: z.object({ id: z.string() }) });
+
+export type ValidChange = TaggedRecord & {
+  baseUpdatedAt: string | null;
+  /** The client's editId, or one derived from the record's stamp and content. */
+  editId: string;
+};
+
+export function createRejection(
+  id: string,
+  code: PushRejection['code'],
+  message: string,
+): PushRejection {
+  return { id, status: 'rejected', code, message };
+}
+
+export function formatValidationError({ issues }: z.ZodError): string {
+  const [issue] = issues;
+  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+}
+
+/** Parses one element of a push, and replaces an area's size with the size of its vertices. */
+export function validateChange(
+  input: unknown,
+  nowMs: number,
+  hashContent: (json: string) => string,
+): ValidChange | PushRejection {
+  function reject(message: string): PushRejection {
+    const id = recordIdSchema.safeParse(input).data?.record.id ?? '';
+    return createRejection(id, 'invalid_record', message);
+  }
+
+  const envelope = pushChangeSchema.safeParse(input);
+  if (!envelope.success) {
+    return reject(formatValidationError(envelope.error));
+  }
+  const { kind, baseUpdatedAt, editId } = envelope.data;
+  const record = RECORD_SCHEMAS[kind].safeParse(envelope.data.record);
+  if (!record.success) {
+    return reject(formatValidationError(record.error));
+  }
+  // The compiler cannot correlate `kind` with the schema that it selected.
+  const change = {
+    kind,
+    record: record.data,
+    baseUpdatedAt,
+    editId: editId ?? hashContent(JSON.stringify(record.data)),
+  } as ValidChange;
+
+  if (change.kind === 'area') {
+    const measurement = measureArea(change.record.vertices);
+    if (!measurement.ok) {
+      return reject(SHAPE_ERROR_MESSAGES[measurement.reason]);
+    }
+    const { areaM2, perimeterM } = measurement;
+    return { ...change, record: { ...change.record, areaM2, perimeterM } };
+  }
+  if (
+    change.kind === 'reading' &&
+    Date.parse(change.record.readAt) > nowMs + READING_CLOCK_TOLERANCE_MS
+  ) {
+    return reject('This reading is dated in the future. Correct its date.');
+  }
+  return change;
+}
