@@ -1,1 +1,13 @@
-export {};
+export * from './assetFormSchema';
+export {
+  createAssetFormValues,
+  getScalarAttributes,
+  type AssetFields,
+  type AssetFormValues,
+  type ScalarAttribute,
+} from './assetFormValues';
+export * from './assetLabels';
+export * from './assetSearch';
+export { describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
+export * from './formatAsset';
+export * from './recentSpecies';

@@ -36,7 +36,7 @@ export const placementSchema = z.object({
 });
 export type Placement = z.infer<typeof placementSchema>;
 
-function createValueSchema(definition: AttributeDefinition): z.ZodType {
+export function createAttributeValueSchema(definition: AttributeDefinition): z.ZodType {
   switch (definition.kind) {
     case 'text':
     case 'speciesName':
@@ -69,7 +69,7 @@ function hasValidKeys(attributes: object): boolean {
 function createAttributesSchema(type: AssetType): z.ZodType<AssetAttributes> {
   const entries = getAttributeDefinitions(type).map(
     (definition) =>
-      [definition.key, createValueSchema(definition).nullable().default(null)] as const,
+      [definition.key, createAttributeValueSchema(definition).nullable().default(null)] as const,
   );
   return z
     .object(Object.fromEntries(entries))

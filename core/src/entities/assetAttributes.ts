@@ -21,6 +21,16 @@ export type AttributeDefinition = BaseDefinition &
     | { kind: 'length'; unit: 'cm' | 'm'; plausibleMax: number; max: number }
   );
 
+export const TRUNK_DIAMETER = {
+  key: 'dbhCm',
+  label: 'Trunk diameter',
+  exportName: 'DBH_CM',
+  kind: 'length',
+  unit: 'cm',
+  plausibleMax: 250,
+  max: 1500,
+} as const;
+
 const CONDITION = {
   key: 'condition',
   label: 'Condition',
@@ -107,15 +117,7 @@ export const ASSET_ATTRIBUTES = {
   tree: [
     { key: 'speciesName', label: 'Species', exportName: 'SPECIES', kind: 'speciesName' },
     { key: 'speciesRefId', label: 'Species ID', exportName: 'SPECIES_ID', kind: 'speciesRef' },
-    {
-      key: 'dbhCm',
-      label: 'Trunk diameter',
-      exportName: 'DBH_CM',
-      kind: 'length',
-      unit: 'cm',
-      plausibleMax: 250,
-      max: 1500,
-    },
+    TRUNK_DIAMETER,
     { key: 'stemsCm', label: 'Stem diameters', exportName: 'STEMS_CM', kind: 'stems' },
     {
       key: 'heightM',
