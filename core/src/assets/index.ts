@@ -1,3 +1,4 @@
+export * from './assetDistance';
 export * from './assetFormSchema';
 export {
   createAssetFormValues,
