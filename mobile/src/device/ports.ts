@@ -1,4 +1,4 @@
-import type { Fix } from '@swardline/core';
+import type { CompassSample, Fix } from '@swardline/core';
 import type { ComponentType, Ref } from 'react';
 import type { MapPort } from './mapPort';
 
@@ -29,20 +29,6 @@ export interface BackgroundLocationPort {
   readFixes(userId: string): Promise<Fix[]>;
   /** Deletes the stored fixes whose `timestampMs` is at most `throughTimestampMs`. */
   deleteFixes(userId: string, throughTimestampMs: number): Promise<void>;
-}
-
-/** Device axes: x points right, y to the top edge, z out of the screen. */
-export interface Vector3 {
-  x: number;
-  y: number;
-  z: number;
-}
-
-export interface CompassSample {
-  magneticFieldUt: Vector3;
-  /** In g. A phone at rest face up reads z = +1 on every platform. */
-  acceleration: Vector3;
-  timestampMs: number;
 }
 
 export interface CompassPort {
@@ -111,6 +97,8 @@ export interface OpenerPort {
   shareFile(path: string, mimeType: string): Promise<void>;
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** Opens the device-wide location switch, or the nearest page that the platform allows. */
+  openLocationSettings(): Promise<void>;
 }
 
 export interface SecretsPort {
