@@ -38,6 +38,15 @@ export function sortReadings<Item extends DialReading>(readings: readonly Item[]
   return readings.filter((reading) => !reading.deleted).sort(compareReadings);
 }
 
+/** Returns the items of `sortedReadings` between which `reading` sorts. */
+export function findNeighbors<Item extends DialReading>(
+  sortedReadings: readonly Item[],
+  reading: DialReading,
+): { previous: Item | undefined; next: Item | undefined } {
+  const earlierCount = sortedReadings.filter((item) => compareReadings(item, reading) <= 0).length;
+  return { previous: sortedReadings[earlierCount - 1], next: sortedReadings[earlierCount] };
+}
+
 function getDialUnits(earlier: DialReading, later: DialReading): number | null {
   if (!later.baseline) return subtractDialValues(later.value, earlier.value);
   if (later.dialChange) return getCarryOver(earlier.value, later.value, later.dialChange);

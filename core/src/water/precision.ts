@@ -3,7 +3,7 @@ import { roundToDecimals } from '../units';
 /** The decimal digits that a double always preserves. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 const RELATIVE_TOLERANCE = 1e-12;
-const PERCENT_DECIMAL_COUNT = 8;
+const PERCENT_DECIMAL_COUNT = 10;
 
 export function countIntegerDigits(value: number): number {
   return String(Math.trunc(value)).length;

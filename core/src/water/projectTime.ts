@@ -1,9 +1,10 @@
-import { tzOffset } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
+import { formatDateTime } from '../units';
 
 /** A calendar day in a project's time zone. Every `month` in this folder is in YYYY-MM format. */
 export interface ProjectDay {
@@ -65,4 +66,33 @@ export function getMonthDayCount(month: string): number {
 
 export function shiftMonth(month: string, monthCount: number): string {
   return format(addMonths(parseISO(month), monthCount), 'yyyy-MM');
+}
+
+export function listMonths(firstMonth: string, monthCount: number): string[] {
+  return Array.from({ length: monthCount }, (_, index) => shiftMonth(firstMonth, index));
+}
+
+/** Formats `month` as "June". */
+export function formatMonthName(month: string): string {
+  return format(parseISO(month), 'MMMM');
+}
+
+/** Formats `month` as "Jun 2026". */
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMM yyyy');
+}
+
+/** Formats `monthCount` months from `firstMonth` as "Jun 2026 to May 2027". */
+export function formatMonthRange(firstMonth: string, monthCount: number): string {
+  return `${formatMonth(firstMonth)} to ${formatMonth(shiftMonth(firstMonth, monthCount - 1))}`;
+}
+
+/** Formats the day of `timeMs` in `timeZone` as "8 June". */
+export function formatProjectDay(timeMs: number, timeZone: string): string {
+  const { month, dayOfMonth } = getProjectDay(timeMs, timeZone);
+  return `${dayOfMonth} ${formatMonthName(month)}`;
+}
+
+export function formatProjectDateTime(timestamp: string, timeZone: string): string {
+  return formatDateTime(new TZDate(Date.parse(timestamp), timeZone));
 }

@@ -1,21 +1,22 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import type { Budget, BudgetStatus, StoredRecommendation } from '../entities';
 import { getBudget } from './budgets';
 import {
-  getDailyUsage,
   getIntervals,
   isKnownInterval,
   sortReadings,
   sumIntervals,
-  sumUsageInRange,
   type DialReading,
-  type Interval,
-  type KnownInterval,
 } from './intervals';
+import {
+  estimateUsage,
+  estimateUsageToDate,
+  measurePace,
+  measureRate,
+  type UsageRate,
+} from './pace';
 import { getPercentage, isAtMost } from './precision';
 import { getDayStartMs, getMonthDayCount, getMonthRange, getProjectDay } from './projectTime';
 
-export const MAX_PACE_AGE_MS = 70 * millisecondsInDay;
 const WITHIN_BUDGET_FRACTION = 0.9;
 
 /** The fields of a meter that the recommendation depends on. */
@@ -26,13 +27,6 @@ export interface BudgetedMeter {
 
 export type Recommendation = Omit<StoredRecommendation, 'readingId'>;
 
-/** A daily usage measured over known intervals that total at least one day. */
-export interface UsageRate {
-  dailyUsage: number;
-  startMs: number;
-  durationMs: number;
-}
-
 /** A recommendation with the intermediate values that explain it. */
 export interface MonthForecast extends Recommendation {
   month: string;
@@ -41,6 +35,7 @@ export interface MonthForecast extends Recommendation {
   latestReadAtMs: number;
   /** The measurement behind `projected`. Null when less than a day has been measured. */
   basis: UsageRate | null;
+  pace: UsageRate | null;
   /** Usage from the start of the month to the latest reading, with unmeasured time at the pace. */
   estimatedToDate: number;
   /** The month's total if the pace continues. Null without a pace. */
@@ -55,36 +50,6 @@ const NO_READINGS_RECOMMENDATION: Recommendation = {
   adjustPct: 0,
   catchUpPct: null,
 };
-
-function measureRate(intervals: readonly KnownInterval[]): UsageRate | null {
-  const [firstInterval] = intervals;
-  const total = sumIntervals(intervals);
-  if (!firstInterval || total.durationMs < millisecondsInDay) return null;
-  return {
-    dailyUsage: getDailyUsage(total),
-    startMs: firstInterval.startMs,
-    durationMs: total.durationMs,
-  };
-}
-
-/** The pace is the rate over the fewest latest known intervals that total at least one day. */
-function measurePace(intervals: readonly Interval[], latestReadAtMs: number): UsageRate | null {
-  const recentIntervals = intervals
-    .filter(isKnownInterval)
-    .filter((interval) => latestReadAtMs - interval.startMs <= MAX_PACE_AGE_MS);
-  const paceIntervals: KnownInterval[] = [];
-  let durationMs = 0;
-  for (const interval of recentIntervals.reverse()) {
-    paceIntervals.push(interval);
-    durationMs += interval.endMs - interval.startMs;
-    if (durationMs >= millisecondsInDay) break;
-  }
-  return measureRate(paceIntervals.reverse());
-}
-
-function estimateUsage(rate: UsageRate, durationMs: number): number {
-  return rate.dailyUsage * (durationMs / millisecondsInDay);
-}
 
 function getStatus(projected: number | null, budget: number | null): BudgetStatus {
   if (budget === null) return 'no_budget';
@@ -140,9 +105,7 @@ export function forecastMonth(
   }
   const projected = getProjected();
 
-  const measured = sumUsageInRange(intervals, monthRange);
-  const unmeasuredMs = latestReadAtMs - monthRange.startMs - measured.durationMs;
-  const estimatedToDate = measured.usage + (pace ? estimateUsage(pace, unmeasuredMs) : 0);
+  const estimatedToDate = estimateUsageToDate(intervals, monthRange, pace);
   const usageToCome = pace && estimateUsage(pace, monthRange.endMs - latestReadAtMs);
 
   return {
@@ -159,6 +122,7 @@ export function forecastMonth(
     firstReadAtMs,
     latestReadAtMs,
     basis,
+    pace,
     estimatedToDate,
     projectedAtPace: usageToCome === null ? null : estimatedToDate + usageToCome,
   };

@@ -24,7 +24,7 @@ const M3_PER_UNIT: Record<MeterUnit, number> = {
 };
 
 /** The precision of typed values: dial readings, multipliers and budgets. */
-export const TYPED_DECIMAL_COUNT = 6;
+export const TYPED_DECIMAL_COUNT = 9;
 
 export function convertVolume(volume: number, fromUnit: MeterUnit, toUnit: MeterUnit): number {
   return (volume * M3_PER_UNIT[fromUnit]) / M3_PER_UNIT[toUnit];

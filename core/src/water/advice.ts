@@ -1,0 +1,98 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { BudgetStatus, MeterUnit } from '../entities';
+import type { Tone } from '../theme';
+import { formatDuration } from './formatInterval';
+import { formatMonthName, formatProjectDay, getProjectDay } from './projectTime';
+import type { MonthForecast, Recommendation } from './recommend';
+import { formatVolume } from './volume';
+
+const MIN_RELIABLE_BASIS_MS = 3 * millisecondsInDay;
+
+export interface Badge {
+  label: string;
+  tone: Tone;
+}
+
+/** The text of the recommendation card. */
+export interface Advice {
+  badge: Badge;
+  headline: string;
+  secondLine: string | null;
+  /** What the figures rest on. */
+  footnotes: string[];
+}
+
+const STATUS_BADGES: Record<BudgetStatus, Badge> = {
+  within: { label: 'Within', tone: 'success' },
+  at_risk: { label: 'At risk', tone: 'warning' },
+  over: { label: 'Over', tone: 'danger' },
+  no_budget: { label: 'No budget', tone: 'neutral' },
+  too_early: { label: 'Too early to tell', tone: 'info' },
+};
+
+const STATUS_HEADLINES = {
+  within: 'Within budget',
+  at_risk: 'Close to budget',
+  no_budget: 'No budget set',
+  too_early: 'Baseline saved. Read again in a few days.',
+};
+
+/** True when the projection fits the budget but the current pace does not. */
+export function isRunningHigh({ status, catchUpPct }: Recommendation): boolean {
+  return status !== 'over' && catchUpPct !== null && catchUpPct > 0;
+}
+
+export function getBudgetBadge(recommendation: Recommendation): Badge {
+  const badge = STATUS_BADGES[recommendation.status];
+  if (!isRunningHigh(recommendation)) return badge;
+  return { label: `${badge.label}, running high`, tone: 'warning' };
+}
+
+function describeStatus({ status, adjustPct }: Recommendation): string {
+  if (status !== 'over') return STATUS_HEADLINES[status];
+  return `Reduce station run times by ${adjustPct === 0 ? 'less than 1' : adjustPct}%`;
+}
+
+function describeCatchUp({ month, catchUpPct, adjustPct }: MonthForecast): string | null {
+  if (catchUpPct === null || catchUpPct <= adjustPct) return null;
+  const monthName = formatMonthName(month);
+  if (catchUpPct === 100) return `The budget for ${monthName} is already used`;
+  return `To finish ${monthName} on budget at the current pace, cut ${catchUpPct}%`;
+}
+
+function describeBasis({ basis, projected }: MonthForecast, timeZone: string): string | null {
+  if (projected === null) return null;
+  if (!basis) return 'From less than a day of readings (rough)';
+  const text = `From the ${formatDuration(basis.durationMs)} since ${formatProjectDay(basis.startMs, timeZone)}`;
+  return basis.durationMs < MIN_RELIABLE_BASIS_MS ? `${text} (rough)` : text;
+}
+
+/** `usedToDate` omits the days before the month's first reading, which the budget still pays for. */
+function describeUncountedUsage(
+  forecast: MonthForecast,
+  unit: MeterUnit,
+  timeZone: string,
+): string | null {
+  const { dayOfMonth } = getProjectDay(forecast.firstReadAtMs, timeZone);
+  if (dayOfMonth === 1 || forecast.estimatedToDate <= forecast.usedToDate) return null;
+  const monthName = formatMonthName(forecast.month);
+  const estimateText = formatVolume(forecast.estimatedToDate, unit);
+  return `Use is counted from ${dayOfMonth} ${monthName}. Since 1 ${monthName} it is about ${estimateText}.`;
+}
+
+export function getAdvice(forecast: MonthForecast, unit: MeterUnit, timeZone: string): Advice {
+  const statusLine = describeStatus(forecast);
+  const catchUpLine = describeCatchUp(forecast);
+  const badge = getBudgetBadge(forecast);
+  const footnotes = [
+    describeBasis(forecast, timeZone),
+    describeUncountedUsage(forecast, unit, timeZone),
+  ].filter((footnote) => footnote !== null);
+
+  if (isRunningHigh(forecast) && catchUpLine && forecast.projectedAtPace !== null) {
+    const totalText = formatVolume(forecast.projectedAtPace, unit);
+    const secondLine = `${statusLine} on average, but the current pace ends the month at ${totalText}`;
+    return { badge, headline: catchUpLine, secondLine, footnotes };
+  }
+  return { badge, headline: statusLine, secondLine: catchUpLine, footnotes };
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import {
+  MAX_METER_MULTIPLIER,
+  MAX_METER_VALUE,
+  meterSchema,
+  type Budget,
+  type Meter,
+} from '../entities';
+import { formatNumber, formatNumberInput, numberTextSchema } from '../units';
+import { getBudgetTexts } from './budgets';
+import { formatVolume, TYPED_DECIMAL_COUNT } from './volume';
+
+const EXAMPLE_VOLUME = 100;
+
+export const MULTIPLIER_HINT =
+  'What one step of the dial is worth. For a dial marked ×100, enter 100.';
+
+const multiplierTextSchema = numberTextSchema.pipe(
+  z
+    .number('Enter the multiplier, or 1 if the dial has none')
+    .positive('The multiplier must be above 0')
+    .max(MAX_METER_MULTIPLIER, `Use ${formatNumber(MAX_METER_MULTIPLIER)} or less`),
+);
+
+const budgetTextSchema = numberTextSchema.pipe(
+  z
+    .number()
+    .nonnegative('A budget cannot be negative')
+    .max(MAX_METER_VALUE, 'This budget has too many digits')
+    .nullable(),
+);
+
+function listBudgets(volumesByMonth: Record<string, number | null>): Budget[] {
+  return Object.entries(volumesByMonth)
+    .flatMap(([month, volume]) => (volume === null ? [] : [{ month, volume }]))
+    .sort((first, second) => (first.month < second.month ? -1 : 1));
+}
+
+export const meterFormSchema = z.object({
+  label: meterSchema.shape.label,
+  unit: meterSchema.shape.unit,
+  assetId: meterSchema.shape.assetId.unwrap(),
+  multiplier: multiplierTextSchema,
+  budgets: z.record(z.string(), budgetTextSchema).transform(listBudgets),
+});
+export type MeterFormValues = z.input<typeof meterFormSchema>;
+export type MeterFields = z.output<typeof meterFormSchema>;
+
+export function getMeterFormValues(meter: MeterFields, currentMonth: string): MeterFormValues {
+  return {
+    label: meter.label,
+    unit: meter.unit,
+    assetId: meter.assetId,
+    multiplier: formatNumberInput(meter.multiplier, TYPED_DECIMAL_COUNT),
+    budgets: getBudgetTexts(meter.budgets, currentMonth),
+  };
+}
+
+/** Returns what saving `values` does to the existing readings of `meter`, one sentence pair a change. */
+export function describeScaleChanges(
+  meter: Pick<Meter, 'unit' | 'multiplier'>,
+  values: Pick<MeterFormValues, 'unit' | 'multiplier'>,
+): string[] {
+  const messages: string[] = [];
+  if (values.unit !== meter.unit) {
+    const before = formatVolume(EXAMPLE_VOLUME, meter.unit);
+    const after = formatVolume(EXAMPLE_VOLUME, values.unit);
+    messages.push(
+      `Past readings and budgets keep their numbers and are not converted: ${before} becomes ${after}.`,
+    );
+  }
+  const multiplier = multiplierTextSchema.safeParse(values.multiplier).data;
+  if (multiplier !== undefined && multiplier !== meter.multiplier) {
+    const before = formatVolume(EXAMPLE_VOLUME * meter.multiplier, values.unit);
+    const after = formatVolume(EXAMPLE_VOLUME * multiplier, values.unit);
+    messages.push(
+      `All past use is recalculated with the new multiplier: ${before} becomes ${after}. Budgets stay as they are.`,
+    );
+  }
+  return messages;
+}

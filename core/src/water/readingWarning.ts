@@ -1,0 +1,86 @@
+import type { Meter } from '../entities';
+import type { UnitSystem } from '../units';
+import { getBudget } from './budgets';
+import { formatIntervalUsage } from './formatInterval';
+import {
+  findNeighbors,
+  getInterval,
+  getIntervals,
+  isKnownInterval,
+  type DialReading,
+  type Interval,
+} from './intervals';
+import { formatProjectDay, getMonthDayCount, getProjectDay } from './projectTime';
+import { classifyUsage, getUsualDailyUsage } from './usualUsage';
+import { formatDialValue, formatVolume } from './volume';
+
+/** What a new or corrected reading is compared with. */
+export interface ReadingContext {
+  meter: Pick<Meter, 'unit' | 'multiplier' | 'budgets'>;
+  /** The meter's readings in order, without the one being corrected. */
+  otherReadings: readonly DialReading[];
+  timeZone: string;
+}
+
+export interface ReadingWarning {
+  title: string;
+  message: string;
+}
+
+/** Returns a sentence that compares `interval` with the usual usage, or null when they are close. */
+function describeDeviation(
+  interval: Interval,
+  { meter, otherReadings, timeZone }: ReadingContext,
+): string | null {
+  if (!isKnownInterval(interval)) return null;
+  const { unit, multiplier, budgets } = meter;
+
+  const usualDailyUsage = getUsualDailyUsage(
+    getIntervals(otherReadings, multiplier),
+    interval.endMs,
+  );
+  if (usualDailyUsage !== null) {
+    const level = classifyUsage(interval, usualDailyUsage, multiplier);
+    if (level === 'usual') return null;
+    return `This meter usually uses ${formatVolume(usualDailyUsage, unit)} a day.`;
+  }
+
+  // Without a history the budget is the only reference, and usage far below it is normal.
+  const { month } = getProjectDay(interval.endMs, timeZone);
+  const budget = getBudget(budgets, month);
+  if (budget === null) return null;
+  const dailyBudget = budget / getMonthDayCount(month);
+  if (classifyUsage(interval, dailyBudget, multiplier) !== 'high') return null;
+  return `The budget allows ${formatVolume(dailyBudget, unit)} a day.`;
+}
+
+/** Returns the question to ask before `reading` is saved, or null when it fits both neighbours. */
+export function getReadingWarning(
+  reading: DialReading,
+  context: ReadingContext,
+  unitSystem: UnitSystem,
+): ReadingWarning | null {
+  const { meter, otherReadings, timeZone } = context;
+  const { previous, next } = findNeighbors(otherReadings, reading);
+
+  function describeNeighbor({ value, readAt }: DialReading): string {
+    return `${formatDialValue(value)} on ${formatProjectDay(Date.parse(readAt), timeZone)}`;
+  }
+
+  function describeUnusualInterval(earlier: DialReading, later: DialReading): string | null {
+    if (!later.baseline && later.value < earlier.value) {
+      return `The dial would go backwards, from ${describeNeighbor(earlier)} to ${describeNeighbor(later)}.`;
+    }
+    const interval = getInterval(earlier, later, meter.multiplier);
+    const deviationText = describeDeviation(interval, context);
+    if (!deviationText) return null;
+    const usageText = formatIntervalUsage(interval, meter.unit, unitSystem);
+    return `From ${describeNeighbor(earlier)} to ${describeNeighbor(later)} is ${usageText}. ${deviationText}`;
+  }
+
+  const previousMessage = previous && describeUnusualInterval(previous, reading);
+  const nextMessage = next && describeUnusualInterval(reading, next);
+  const isAboveNext = next !== undefined && reading.value > next.value;
+  const message = isAboveNext ? (nextMessage ?? previousMessage) : (previousMessage ?? nextMessage);
+  return message ? { title: `Is ${formatDialValue(reading.value)} right?`, message } : null;
+}
