@@ -1,8 +1,7 @@
 import type { Area } from '../entities';
 import { roundToDecimals } from '../units';
+import type { AreaSize } from './geodesicPolygon';
 import type { ShapeVertex } from './shapeEditor';
-
-type AreaSize = Pick<Area, 'areaM2' | 'perimeterM'>;
 
 /** The fields of an area that derive from its shape. */
 export type AreaGeometry = AreaSize & Pick<Area, 'vertices' | 'method' | 'accuracyM'>;

@@ -13,3 +13,7 @@ export * from './areaForm';
 export { createAreaGeometry, getShapeVertices, type AreaGeometry } from './areaGeometry';
 export * from './areaTotals';
 export * from './shapeEditor';
+export * from './areaUncertainty';
+export * from './edges';
+export * from './trimShape';
+export * from './walkFilter';

@@ -35,9 +35,3 @@ export function createLocalProjection(origin: LatLng): LocalProjection {
     }),
   };
 }
-
-/** Projects `positions` with the first position as the origin. */
-export function projectPositions(positions: readonly LatLng[]): LocalPoint[] {
-  const [origin] = positions;
-  return origin ? positions.map(createLocalProjection(origin).project) : [];
-}

@@ -1,4 +1,5 @@
 import type { LocalPoint } from './localProjection';
+import { getRingElement } from './ring';
 
 export interface Segment {
   start: LocalPoint;
@@ -56,4 +57,25 @@ export function findIntersection(first: Segment, second: Segment): LocalPoint | 
     return interpolatePoint(first, startOffsetM / (startOffsetM - endOffsetM));
   }
   return findTouchingEndpoint(first, second) ?? findTouchingEndpoint(second, first);
+}
+
+export function getRingAreaM2(ring: readonly LocalPoint[]): number {
+  const doubledAreaM2 = ring.reduce((sumM2, start, index) => {
+    const end = getRingElement(ring, index + 1);
+    return sumM2 + start.x * end.y - end.x * start.y;
+  }, 0);
+  return Math.abs(doubledAreaM2) / 2;
+}
+
+function findFarthestPoint(ring: readonly LocalPoint[], from: LocalPoint): LocalPoint {
+  const distancesM = ring.map((point) => getPlanarDistanceM(from, point));
+  return getRingElement(ring, distancesM.indexOf(Math.max(...distancesM)));
+}
+
+/** Returns the extent of `ring` perpendicular to its long axis. */
+export function getRingWidthM(ring: readonly LocalPoint[]): number {
+  const start = findFarthestPoint(ring, getRingElement(ring, 0));
+  const axis = { start, end: findFarthestPoint(ring, start) };
+  const offsetsM = ring.map((point) => getLineOffsetM(axis, point));
+  return Math.max(...offsetsM) - Math.min(...offsetsM);
 }

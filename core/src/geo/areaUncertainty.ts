@@ -1,0 +1,33 @@
+import { getMeanAccuracyM, type AreaGeometry } from './areaGeometry';
+import type { AreaMeasurement } from './measureArea';
+import { getRingWidthM } from './planar';
+import { createRing } from './ring';
+import type { ShapeVertex } from './shapeEditor';
+
+/** GPS error mostly shifts an outline. About this fraction of it widens or narrows the outline. */
+const OUTLINE_ERROR_RATIO = 0.3;
+const MIN_WIDTH_TO_ACCURACY_RATIO = 2;
+
+/** Returns the approximate ± of a walked area, or null for a tapped one. */
+export function getAreaUncertaintyM2({
+  perimeterM,
+  accuracyM,
+}: Pick<AreaGeometry, 'perimeterM' | 'accuracyM'>): number | null {
+  if (accuracyM === null) return null;
+  return perimeterM * accuracyM * OUTLINE_ERROR_RATIO;
+}
+
+/** `measurement` is the result of `measureArea(vertices)`. */
+export function isTooNarrowForGps(
+  vertices: readonly ShapeVertex[],
+  measurement: AreaMeasurement,
+): boolean {
+  const accuracyM = getMeanAccuracyM(vertices);
+  if (accuracyM === null) return false;
+  if (!measurement.ok && measurement.reason !== 'edges_cross') return false;
+  // The mean width also detects a curved strip, but is undefined while edges cross.
+  const widthM = measurement.ok
+    ? (2 * measurement.areaM2) / measurement.perimeterM
+    : getRingWidthM(createRing(vertices)) / 2;
+  return widthM < accuracyM * MIN_WIDTH_TO_ACCURACY_RATIO;
+}
