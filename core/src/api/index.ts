@@ -1,7 +1,7 @@
 export * from './ApiError';
 export * from './client';
 export type { DownloadRequest, UploadFile } from './endpoints/media';
-export type { StoredVersion } from './push/decideChange';
+export { clampStamp, type StoredVersion } from './push/decideChange';
 export * from './push/planPush';
 export { formatValidationError, validateChange, type ValidChange } from './push/validateChange';
 export * from './schemas/auth';

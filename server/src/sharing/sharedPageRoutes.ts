@@ -1,0 +1,54 @@
+import { isStorableText, sharedQuerySchema, type TaggedRecord } from '@swardline/core';
+import { z } from 'zod';
+import type { RoutePlugin } from '../context';
+import type { Database } from '../db/database';
+import { HttpError } from '../http/HttpError';
+import { DEFAULT_PAGE_CHANGE_COUNT, readChangePage } from '../sync/changePages';
+import { formatCursor, parseCursor } from '../sync/cursor';
+import { pickSharedAreaFields, pickSharedAssetFields } from './sharedRecords';
+
+const tokenParamsSchema = z.object({ token: z.string().refine(isStorableText) });
+
+/** An unknown token gets the same answer as a revoked one. */
+function getSharedProject(db: Database, token: string) {
+  return db
+    .selectFrom('shareLinks')
+    .innerJoin('projects', 'projects.id', 'shareLinks.projectId')
+    .select(['projects.id', 'name', 'customerName'])
+    .where('token', '=', token)
+    .where('revokedAt', 'is', null)
+    .executeTakeFirstOrThrow(() => new HttpError('link_revoked', 'Link revoked'));
+}
+
+export const sharedPageRoutes: RoutePlugin = async (app, { db }) => {
+  app.get(
+    '/shared/:token',
+    {
+      schema: {
+        summary: "Get a page of a shared project's assets and areas",
+        params: tokenParamsSchema,
+        querystring: sharedQuerySchema,
+      },
+    },
+    async ({ params, query }) => {
+      const { id, ...project } = await getSharedProject(db, params.token);
+      const page = await readChangePage(db, {
+        projectIds: [id],
+        afterTimeUs: parseCursor(query.after),
+        limit: DEFAULT_PAGE_CHANGE_COUNT,
+        liveKinds: ['asset', 'area'],
+      });
+      const changes: TaggedRecord[] = JSON.parse(page.changesJson);
+      return {
+        project,
+        assets: changes
+          .filter((change) => change.kind === 'asset')
+          .map(({ record }) => pickSharedAssetFields(record)),
+        areas: changes
+          .filter((change) => change.kind === 'area')
+          .map(({ record }) => pickSharedAreaFields(record)),
+        next: page.more ? formatCursor(page.lastTimeUs) : null,
+      };
+    },
+  );
+};
