@@ -15,3 +15,8 @@ export const projectDocumentSchema = z.object({
   scope: z.enum(['project', 'customer']).default('project'),
 });
 export type ProjectDocument = z.infer<typeof projectDocumentSchema>;
+
+/** Returns the upper-case file extension, or "File" when there is none. */
+export function getDocumentTypeLabel({ fileName }: Pick<ProjectDocument, 'fileName'>): string {
+  return fileName.match(/.\.([a-z\d]{1,8})$/i)?.[1]?.toUpperCase() ?? 'File';
+}
