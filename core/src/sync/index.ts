@@ -1,1 +1,3 @@
-export {};
+export * from './editStamp';
+export * from './recordDifferences';
+export * from './recordName';

@@ -1,0 +1,37 @@
+export type { UnsentItem } from '../sync/unsentItems';
+export { useCorrectedClock } from './hooks/useCorrectedClock';
+export { useDocumentFile, useDocuments } from './hooks/useDocuments';
+export { useLocalValue, useLocalValueActions, useSpecies } from './hooks/useLocalValue';
+export {
+  usePhotoActions,
+  usePhotoUploadState,
+  usePhotoUri,
+  type PhotoUploadState,
+} from './hooks/usePhotos';
+export { ProjectIdContext, useProject, useProjectLoader } from './hooks/useProject';
+export {
+  useProjectSummaries,
+  useProjectSummary,
+  useUnsyncedCount,
+  type ProjectSummary,
+} from './hooks/useProjectSummaries';
+export {
+  useChildRecords,
+  useRecord,
+  useRecordActions,
+  useRecordChunks,
+  useRecords,
+  useRecordSyncState,
+} from './hooks/useRecords';
+export { useSettings, useUpdateSettings } from './hooks/useSettings';
+export { useSyncActions, useSyncStatus, useUnsentItems } from './hooks/useSync';
+export { useSyncLog } from './hooks/useSyncLog';
+export { draftPhotoSchema, type DraftPhoto, type PhotoParent } from './photos';
+export type { RecordInput } from './records/editRecords';
+export { getSyncState, type Chunk, type RecordEntry, type SyncState } from './records/recordEntry';
+export type { DeletedParent } from './slices/projects';
+export type { Settings } from './slices/settings';
+export type { SyncProgress, SyncStatus } from './slices/syncStatus';
+export type { LocalValueDefinition } from './storage/ValueStore';
+export { StoreProvider, useAuth, useCurrentUser } from './StoreProvider';
+export { getErrorMessage } from './UserFacingError';
