@@ -1,5 +1,5 @@
 import { getStoredPhotoSize, JPEG_QUALITY } from '@swardline/mobile/src/device/photoFormat';
-import type { DownloadRequest, FilesPort, OpenerPort } from '@swardline/mobile/src/device/ports';
+import type { FileDownload, FilesPort, OpenerPort } from '@swardline/mobile/src/device/ports';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import { updateState } from '../simulator/store';
 import { assertDiskSpace } from './storage';
@@ -25,7 +25,7 @@ function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-function requestBlob({ url, headers, onProgress, signal }: DownloadRequest): Promise<Blob> {
+function requestBlob({ url, headers, onProgress, signal }: FileDownload): Promise<Blob> {
   return new Promise((resolve, reject) => {
     signal?.throwIfAborted();
     const request = new XMLHttpRequest();

@@ -1,4 +1,5 @@
 import { fixSchema, type Fix } from '@swardline/core';
+import { createSerialQueue } from './createSerialQueue';
 import type { StoragePort } from './ports';
 
 /** One key per minute bounds the size of each write, however long the walk is. */
@@ -16,14 +17,8 @@ function parseBucket(json: string | null): Fix[] {
 
 /** Persists background fixes until the app consumes them. Needs no React tree or store. */
 export function createFixBuffer(storage: StoragePort) {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   // Append and delete both read, modify and write a bucket, so they must not interleave.
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const enqueueOperation = createSerialQueue();
 
   async function readBuckets(userId: string) {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));

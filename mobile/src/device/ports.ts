@@ -1,4 +1,4 @@
-import type { CompassSample, Fix } from '@swardline/core';
+import type { CompassSample, DownloadRequest, Fix, UploadFile } from '@swardline/core';
 import type { ComponentType, Ref } from 'react';
 import type { MapPort } from './mapPort';
 
@@ -65,12 +65,7 @@ export interface PhotoPickerPort {
   getPendingImages(): Promise<TemporaryImage[]>;
 }
 
-/** A multipart file part: React Native's FormData takes a descriptor instead of a Blob. */
-export type UploadPart = Blob | { uri: string; name: string; type: string };
-
-export interface DownloadRequest {
-  url: string;
-  headers: Record<string, string>;
+export interface FileDownload extends DownloadRequest {
   path: string;
   expectedSizeBytes?: number;
   onProgress?: (receivedBytes: number) => void;
@@ -79,13 +74,13 @@ export interface DownloadRequest {
 
 /** Every `path` is relative to the document directory, whose absolute path changes on update. */
 export interface FilesPort {
-  /** Stores `image` as an upright JPEG of at most 2,048 px. Rejects a missing or empty source. */
+  /** Moves `image` to `path` as an upright JPEG of at most 2,048 px. Rejects an empty source. */
   importPhoto(image: TemporaryImage, path: string): Promise<void>;
   /** Resolves to a URI for an Image source, or null when the file does not exist. */
   getFileUri(path: string): Promise<string | null>;
-  getUploadPart(path: string): Promise<UploadPart>;
+  getUploadPart(path: string): Promise<UploadFile>;
   /** Rejects on a non-2xx response or a size mismatch, and leaves no partial file. */
-  downloadFile(request: DownloadRequest): Promise<void>;
+  downloadFile(download: FileDownload): Promise<void>;
   writeTextFile(path: string, text: string): Promise<void>;
   /** Deletes a file, or a directory recursively. Does nothing when `path` does not exist. */
   deletePath(path: string): Promise<void>;
