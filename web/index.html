@@ -3,6 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <!-- A restricted Maps key needs the origin. The path, which can hold a token, is never sent. -->
+    <meta name="referrer" content="strict-origin" />
     <title>Swardline</title>
   </head>
   <body>

@@ -1,3 +1,8 @@
+import { getApiErrorMessage } from '@swardline/core';
+
+/** An error whose `message` is written for the user. */
+export class UserFacingError extends Error {}
+
 export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : 'Something went wrong. Try again.';
+  return error instanceof UserFacingError ? error.message : getApiErrorMessage(error);
 }

@@ -10,3 +10,8 @@ export const maintenanceEventSchema = z.object({
   notes: notesSchema.default(''),
 });
 export type MaintenanceEvent = z.infer<typeof maintenanceEventSchema>;
+
+export const maintenanceFormSchema = maintenanceEventSchema
+  .pick({ date: true, action: true, by: true, notes: true })
+  .extend({ assetId: z.string().min(1, 'Choose an asset from the list') });
+export type MaintenanceFields = z.infer<typeof maintenanceFormSchema>;

@@ -1,6 +1,7 @@
 .dialog {
+  --container-padding: var(--space-xl);
   width: 30rem;
-  padding: var(--space-xl);
+  padding: var(--container-padding);
   border: 0;
   border-radius: var(--radius-lg);
   background: var(--color-card);

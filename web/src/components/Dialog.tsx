@@ -34,6 +34,7 @@ export function Dialog({ title, isWide, onClose, children }: DialogProps) {
       ref={dialogRef}
       aria-labelledby={titleId}
       className={isWide ? styles.wideDialog : styles.dialog}
+      // eslint-disable-next-line react/no-unknown-property -- The rule predates this attribute.
       closedby="none"
       onKeyDown={handleKeyDown}
     >

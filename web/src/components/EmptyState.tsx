@@ -1,7 +1,7 @@
 import { iconSizes } from '@swardline/core';
 import type { ReactNode } from 'react';
 import type { IconType } from 'react-icons';
-import { IoAlertCircleOutline, IoRefreshOutline } from 'react-icons/io5';
+import { IoAlertCircleOutline, IoRefreshOutline, IoSearchOutline } from 'react-icons/io5';
 import { getErrorMessage } from '../getErrorMessage';
 import { Button } from './Button';
 import styles from './EmptyState.module.css';
@@ -23,6 +23,16 @@ export function EmptyState({ icon: Icon, title, hint, children }: EmptyStateProp
       <p>{hint}</p>
       {children}
     </div>
+  );
+}
+
+export function NoMatchesState() {
+  return (
+    <EmptyState
+      icon={IoSearchOutline}
+      title="Nothing matches"
+      hint="Check the spelling, or try fewer words."
+    />
   );
 }
 

@@ -44,17 +44,32 @@ export function Field({
   );
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  ...inputProps
-}: FieldProps & ComponentProps<'input'>) {
+interface TextFieldProps extends FieldProps, ComponentProps<'input'> {
+  /** Values that the browser offers while the user types. */
+  suggestions?: readonly string[];
+}
+
+export function TextField({ label, hint, error, suggestions, ...inputProps }: TextFieldProps) {
+  const listId = useId();
   return (
     <Field
       {...{ label, hint, error }}
       renderControl={(controlProps) => (
-        <input autoComplete="off" {...controlProps} {...inputProps} />
+        <>
+          <input
+            autoComplete="off"
+            list={suggestions && listId}
+            {...controlProps}
+            {...inputProps}
+          />
+          {suggestions && (
+            <datalist id={listId}>
+              {suggestions.map((suggestion) => (
+                <option key={suggestion} value={suggestion} />
+              ))}
+            </datalist>
+          )}
+        </>
       )}
     />
   );

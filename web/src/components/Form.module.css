@@ -5,12 +5,12 @@
   gap: var(--space-lg);
 }
 
-/* Every container of a form has this padding. The footer covers it and stays in view. */
+/* In a dialog or panel, the footer covers the container's bottom padding and stays in view. */
 .footer {
   position: sticky;
-  bottom: calc(-1 * var(--space-xl));
-  margin-bottom: calc(-1 * var(--space-xl));
-  padding-block: var(--space-sm) var(--space-xl);
+  bottom: calc(-1 * var(--container-padding, 0px));
+  margin-bottom: calc(-1 * var(--container-padding, 0px));
+  padding-block: var(--space-sm) var(--container-padding, 0px);
   background: var(--color-card);
 }
 

@@ -1,4 +1,10 @@
-import { BrandMark } from '../components/BrandMark';
+import { RouterProvider } from 'react-router/dom';
+import { ToastProvider } from '../components/ToastProvider';
 import { renderApp } from '../renderApp';
+import { router } from './router';
 
-renderApp(<BrandMark size={64} />);
+renderApp(
+  <ToastProvider>
+    <RouterProvider router={router} />
+  </ToastProvider>,
+);

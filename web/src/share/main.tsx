@@ -1,4 +1,4 @@
-import { BrandMark } from '../components/BrandMark';
+import { Brand } from '../components/Brand';
 import { renderApp } from '../renderApp';
 
-renderApp(<BrandMark size={64} />);
+renderApp(<Brand />);

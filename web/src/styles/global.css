@@ -105,6 +105,16 @@
     border: 0;
   }
 
+  legend {
+    margin-bottom: var(--space-xs);
+    padding: 0;
+    font-weight: 600;
+  }
+
+  progress {
+    width: 100%;
+  }
+
   svg {
     flex: none;
   }

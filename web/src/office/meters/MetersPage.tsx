@@ -1,5 +1,5 @@
-import { Page } from '../../components/Page';
+import { ProjectPage } from '../projects/ProjectPage';
 
 export function MetersPage() {
-  return <Page title="Meters">{null}</Page>;
+  return <ProjectPage title="Meters">{null}</ProjectPage>;
 }

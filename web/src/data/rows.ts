@@ -1,0 +1,52 @@
+export type SortValue = string | number | null | undefined;
+export type SortDirection = 'ascending' | 'descending';
+
+const PADDED_DIGIT_COUNT = 16;
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '')
+    .toLowerCase();
+}
+
+/** Comparing precomputed keys is several times faster than a numeric Intl.Collator. */
+function createSortKey(value: string | number): string | number {
+  if (typeof value === 'number') return value;
+  return foldText(value).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
+}
+
+/** Sorts in natural order ("T-9" before "T-10"). Blank values come last in both directions. */
+export function sortRows<Row>(
+  rows: readonly Row[],
+  getValue: (row: Row) => SortValue,
+  direction: SortDirection = 'ascending',
+): Row[] {
+  const entries: { row: Row; key: string | number }[] = [];
+  const blankRows: Row[] = [];
+  for (const row of rows) {
+    const value = getValue(row) ?? '';
+    if (value === '') blankRows.push(row);
+    else entries.push({ row, key: createSortKey(value) });
+  }
+  const sign = direction === 'ascending' ? 1 : -1;
+  entries.sort((first, second) => {
+    if (first.key === second.key) return 0;
+    return first.key < second.key ? -sign : sign;
+  });
+  return entries.map((entry) => entry.row).concat(blankRows);
+}
+
+/** Keeps the rows whose texts contain every word of `searchText`, ignoring case and accents. */
+export function filterRows<Row>(
+  rows: readonly Row[],
+  searchText: string,
+  getTexts: (row: Row) => string[],
+): readonly Row[] {
+  const words = foldText(searchText).match(/\S+/g);
+  if (!words) return rows;
+  return rows.filter((row) => {
+    const text = foldText(getTexts(row).join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}

@@ -1,0 +1,42 @@
+import Attribution from 'ol/control/Attribution';
+import { defaults as createDefaultInteractions } from 'ol/interaction/defaults';
+import type BaseLayer from 'ol/layer/Base';
+import OlMap from 'ol/Map';
+import View from 'ol/View';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { useRequiredContext } from '../useRequiredContext';
+import { MAX_ZOOM } from './viewport';
+
+const MapContext = createContext<OlMap | null>(null);
+
+function createMap(): OlMap {
+  return new OlMap({
+    view: new View({ center: [0, 0], zoom: 2, maxZoom: MAX_ZOOM, enableRotation: false }),
+    controls: [new Attribution({ collapsible: false })],
+    // The map's own defaults ignore dragging and the wheel until it has the keyboard focus.
+    interactions: createDefaultInteractions(),
+  });
+}
+
+/** Shares one map between ProjectMap and the panels that move it or draw on it. */
+export function MapProvider({ children }: { children: ReactNode }) {
+  const [map] = useState(createMap);
+  return <MapContext value={map}>{children}</MapContext>;
+}
+
+export function useMap(): OlMap {
+  return useRequiredContext(MapContext, 'MapProvider');
+}
+
+export const Z_INDEXES = { grid: 0, imagery: 1, selectedArea: 2, areas: 3, assets: 4, editing: 5 };
+
+/** Creates a layer once, and keeps it on the map while the component is mounted. */
+export function useLayer<Layer extends BaseLayer>(createLayer: () => Layer): Layer {
+  const map = useMap();
+  const [layer] = useState(createLayer);
+  useEffect(() => {
+    map.addLayer(layer);
+    return () => void map.removeLayer(layer);
+  }, [map, layer]);
+  return layer;
+}

@@ -1,0 +1,37 @@
+import { createAssetSearch, getAssetName, getAssetSummary, type Asset } from '@swardline/core';
+import { useMemo, useState, type Ref } from 'react';
+import { ComboboxField } from '../../components/ComboboxField';
+import { useRecords } from '../records/RecordsLayout';
+
+interface AssetFieldProps {
+  ref: Ref<HTMLInputElement>;
+  /** Empty until an asset is chosen. */
+  assetId: string;
+  error?: string;
+  onChange: (assetId: string) => void;
+}
+
+export function AssetField({ assetId, onChange, ...fieldProps }: AssetFieldProps) {
+  const { items: assets, byId: assetsById } = useRecords().asset;
+  const [query, setQuery] = useState('');
+  const searchAssets = useMemo(() => createAssetSearch(assets), [assets]);
+  const selectedAsset = assetsById.get(assetId);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    onChange('');
+  }
+
+  return (
+    <ComboboxField<Asset>
+      {...fieldProps}
+      label="Asset"
+      placeholder="Search by label or species"
+      text={selectedAsset ? getAssetName(selectedAsset) : query}
+      matches={searchAssets({ query })}
+      describeItem={(asset) => ({ name: getAssetName(asset), detail: getAssetSummary(asset) })}
+      onTextChange={changeQuery}
+      onSelect={(asset) => onChange(asset.id)}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+.banner {
+  padding-inline: var(--space-md);
+  background: var(--background-warning);
+}
