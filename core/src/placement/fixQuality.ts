@@ -13,6 +13,7 @@ export function isAccuracyPoor(accuracyM: number | null): boolean {
   return accuracyM === null || accuracyM > POOR_ACCURACY_M;
 }
 
-export function formatAccuracy(accuracyM: number, unitSystem: UnitSystem): string {
+export function formatAccuracy(accuracyM: number | null, unitSystem: UnitSystem): string {
+  if (accuracyM === null) return 'accuracy unknown';
   return `±${formatLength(accuracyM, 'm', unitSystem, accuracyM < 1 ? 2 : 0)}`;
 }

@@ -4,6 +4,16 @@ import type { ComponentType } from 'react';
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 21;
 
+/** Features are supplied this far beyond each edge, so that a pan reveals them at once. */
+export const OVERSCAN_DP = 96;
+
+/** Lengths are in dp. */
+export const SHAPE_STYLES = {
+  polygon: { fillOpacity: 0.3, strokeWidth: 1.5 },
+  circle: { fillOpacity: 0.14, strokeWidth: 1 },
+  polyline: { strokeWidth: 3, dashPattern: [8, 6] },
+};
+
 /** A north-up Web Mercator camera. At `zoom` 0 the world is 256 dp wide, as in Google Maps. */
 export interface MapCamera {
   center: LatLng;
@@ -39,8 +49,10 @@ export interface ClusterMarker extends BaseMarker {
 }
 
 /** A shape editor's handle, the pin being placed (`target`), or the user's position. */
+export const SYMBOL_KINDS = ['vertex', 'selectedVertex', 'midpoint', 'target', 'user'] as const;
+
 export interface SymbolMarker extends BaseMarker {
-  kind: 'vertex' | 'selectedVertex' | 'midpoint' | 'target' | 'user';
+  kind: (typeof SYMBOL_KINDS)[number];
 }
 
 /** Every marker is centred on its position. */

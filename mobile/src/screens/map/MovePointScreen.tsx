@@ -1,5 +1,38 @@
+import { getAssetName, type Placement } from '@swardline/core';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/ToastProvider';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecord, useRecordActions } from '../../store';
+import { MovePointEditor } from './MovePointEditor';
 
-export function MovePointScreen() {
-  return <Screen title="MovePoint">{null}</Screen>;
+export function MovePointScreen({ route }: ScreenProps<'MovePoint'>) {
+  const { assetId } = route.params;
+  const asset = useRecord('asset', assetId);
+  const { saveRecord } = useRecordActions();
+  const showToast = useToast();
+
+  if (asset) {
+    const savePlacement = async (placement: Placement) => {
+      await saveRecord('asset', { ...asset, ...placement }, asset);
+      showToast(`${getAssetName(asset)} moved`);
+    };
+    return (
+      <MovePointEditor
+        currentPlacement={asset}
+        assetId={asset.id}
+        assetName={getAssetName(asset)}
+        onConfirm={savePlacement}
+      />
+    );
+  }
+  return (
+    <Screen title="Move point">
+      <EmptyState
+        icon="trash-outline"
+        title="This asset was deleted"
+        hint="There is no pin to move."
+      />
+    </Screen>
+  );
 }

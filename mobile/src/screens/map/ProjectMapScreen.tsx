@@ -1,5 +1,57 @@
+import type { Placement } from '@swardline/core';
+import { useEffect } from 'react';
+import { LocationPrompt } from '../../components/location/LocationPrompt';
+import { ProjectMapView } from '../../components/map/ProjectMapView';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useProject } from '../../store';
+import { ProjectLinks } from './ProjectLinks';
+import { ProjectStatusBanner } from './ProjectStatusBanner';
+import { ToolBar } from './ToolBar';
+import { ToolButton } from './ToolButton';
+import { usePlacementTools } from './usePlacementTools';
 
-export function ProjectMapScreen() {
-  return <Screen title="ProjectMap">{null}</Screen>;
+export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'>) {
+  const { projectId, focusPosition } = route.params;
+  const project = useProject();
+  const tools = usePlacementTools(openAssetForm);
+  const { activeTool } = tools;
+
+  // Throw replaces the focus, and closing it must not return the map to an old one.
+  useEffect(() => {
+    if (activeTool === 'throw') navigation.setParams({ focusPosition: undefined });
+  }, [activeTool, navigation]);
+
+  function openAssetForm(placement: Placement) {
+    if (placement.placeMethod === 'drop') navigation.setParams({ focusPosition: placement });
+    navigation.navigate('AssetForm', { projectId, placement });
+  }
+
+  const banner = activeTool === null && (
+    <>
+      <LocationPrompt />
+      <ProjectStatusBanner />
+    </>
+  );
+  return (
+    <Screen title={project.name} subtitle={project.customerName}>
+      <ProjectMapView
+        banner={banner}
+        focus={focusPosition && { key: focusPosition, positions: [focusPosition] }}
+        onPress={activeTool === 'tap' ? tools.placeAtPress : undefined}
+        {...tools.throwMapProps}
+      />
+      <ToolBar
+        tools={tools}
+        idlePanel={<ProjectLinks />}
+        extraButton={
+          <ToolButton
+            label="Measure area"
+            icon={{ glyph: 'vector-polygon' }}
+            onPress={() => navigation.navigate('MeasureArea', { projectId })}
+          />
+        }
+      />
+    </Screen>
+  );
 }
