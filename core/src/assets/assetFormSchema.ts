@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import {
-  ASSET_TYPES,
   createAttributeValueSchema,
   getAttributeDefinitions,
   notesSchema,
@@ -11,6 +10,7 @@ import {
 import { LIMITS } from '../limits';
 import { numberTextSchema, type UnitSystem } from '../units';
 import {
+  assetFormValuesSchema,
   getScalarAttributes,
   type AssetFields,
   type AssetFormValues,
@@ -18,15 +18,13 @@ import {
 } from './assetFormValues';
 import { combineStems, createLengthTextSchema, createStemTextSchema } from './assetSizes';
 
-const formValuesSchema = z.object({
-  type: z.enum(ASSET_TYPES),
+const limitedValuesSchema = assetFormValuesSchema.extend({
   label: shortTextSchema,
   notes: notesSchema.trim(),
-  attributes: z.record(z.string(), z.string()),
-  extraStems: z
-    .array(z.object({ size: z.string() }))
-    .max(LIMITS.stemCount - 1, `A tree can have up to ${LIMITS.stemCount} stems`),
-  isCircumference: z.boolean(),
+  extraStems: assetFormValuesSchema.shape.extraStems.max(
+    LIMITS.stemCount - 1,
+    `A tree can have up to ${LIMITS.stemCount} stems`,
+  ),
 });
 
 const blankAsNullSchema = z.string().transform((text): unknown => text.trim() || null);
@@ -68,7 +66,7 @@ export function createAssetFormSchema(
 ): z.ZodType<AssetFields, AssetFormValues> {
   const storedAttributes = editedAsset?.attributes ?? {};
 
-  return formValuesSchema.transform((values, context) => {
+  return limitedValuesSchema.transform((values, context) => {
     function parseField<Value>(schema: z.ZodType<Value>, text: string, path: PropertyKey[]) {
       const result = schema.safeParse(text);
       for (const { message } of result.error?.issues ?? []) {

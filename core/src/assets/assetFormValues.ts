@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   ASSET_TYPES,
   getAttributeDefinitions,
@@ -20,17 +21,19 @@ export type AssetFields = Pick<Asset, 'type' | 'label' | 'attributes' | 'notes'>
 export type ScalarAttribute = Exclude<AssetAttribute, { kind: 'stems' }>;
 export type LengthAttribute = Extract<AssetAttribute, { kind: 'length' }>;
 
-export interface AssetFormValues {
-  type: AssetType;
-  label: string;
-  notes: string;
+/** The shape of the form's unvalidated input, which is also what a draft stores. */
+export const assetFormValuesSchema = z.object({
+  type: z.enum(ASSET_TYPES),
+  label: z.string(),
+  notes: z.string(),
   /** Has the keys of all types, so a change of type loses no input. `dbhCm` is the first stem. */
-  attributes: Record<ScalarAttribute['key'], string>;
+  attributes: z.record(z.string(), z.string()),
   /** The stems after the first. */
-  extraStems: { size: string }[];
+  extraStems: z.array(z.object({ size: z.string() })),
   /** Whether the stem sizes are circumferences instead of diameters. */
-  isCircumference: boolean;
-}
+  isCircumference: z.boolean(),
+});
+export type AssetFormValues = z.infer<typeof assetFormValuesSchema>;
 
 export function getScalarAttributes(type: AssetType): ScalarAttribute[] {
   return getAttributeDefinitions(type).filter((definition) => definition.kind !== 'stems');
@@ -66,13 +69,12 @@ export function createAssetFormValues(
   unitSystem: UnitSystem,
 ): AssetFormValues {
   const { type, label, notes = '', attributes = {} } = asset;
-  // Object.fromEntries widens the key type to string.
   const attributeTexts = Object.fromEntries(
     ASSET_TYPES.flatMap(getScalarAttributes).map((definition) => [
       definition.key,
       formatAttributeInput(definition, attributes, unitSystem),
     ]),
-  ) as AssetFormValues['attributes'];
+  );
   const stemDiametersCm = type === 'tree' ? getStemDiametersCm(attributes) : [];
   const [firstStemText = '', ...extraStemTexts] = stemDiametersCm.map((diameterCm) =>
     formatLengthInput(diameterCm, 'cm', unitSystem),

@@ -1,6 +1,7 @@
 export * from './assetDistance';
 export * from './assetFormSchema';
 export {
+  assetFormValuesSchema,
   createAssetFormValues,
   getScalarAttributes,
   type AssetFields,
