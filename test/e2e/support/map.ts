@@ -1,0 +1,78 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { LatLng } from '@swardline/core';
+import {
+  createScreenProjection,
+  getMetersPerDp,
+  type Point,
+} from '../../../mobile/src/components/map/projection';
+
+const METERS_PER_UNIT = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
+
+export function getMap(page: Page) {
+  return page.getByRole('region', { name: 'Map', exact: true });
+}
+
+/** Finds a pin ("Tree T-0001"), a cluster ("Group of 12 assets"), a handle or "My position". */
+export function getMapMarker(page: Page, name: string | RegExp) {
+  return getMap(page).getByRole('img', { name });
+}
+
+export async function getCenterPoint(locator: Locator): Promise<Point> {
+  await expect(locator).toBeVisible();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Reads the scale bar. */
+export async function getMetersPerPixel(page: Page): Promise<number> {
+  const { label, widthPx } = await getMapMarker(page, 'Map scale').evaluate((element) => ({
+    label: element.textContent,
+    widthPx: Number.parseFloat(element.lastElementChild.style.width),
+  }));
+  const [length, unit] = label.replace(',', '').split(' ');
+  return (Number(length) * METERS_PER_UNIT[unit]) / widthPx;
+}
+
+/** Returns the page point of `position`, measured from the user's marker. Needs a GPS fix. */
+export async function getPagePoint(page: Page, position: LatLng): Promise<Point> {
+  const userPoint = await getCenterPoint(getMapMarker(page, 'My position'));
+  const userPosition = await page.evaluate(() => window.simulator.getState().position);
+  const zoom = Math.log2(
+    getMetersPerDp({ center: position, zoom: 0 }) / (await getMetersPerPixel(page)),
+  );
+  const offset = createScreenProjection({
+    center: userPosition,
+    zoom,
+    width: 0,
+    height: 0,
+  }).project(position);
+  return { x: userPoint.x + offset.x, y: userPoint.y + offset.y };
+}
+
+/** Taps `position`, which must be in view. */
+export async function tapMapAt(page: Page, position: LatLng) {
+  const { x, y } = await getPagePoint(page, position);
+  await page.mouse.click(x, y);
+}
+
+/** Taps `offset` pixels from the centre of the map. */
+export async function tapMapOffset(page: Page, offset: Point = { x: 0, y: 0 }) {
+  await expect(getMapMarker(page, 'Map scale')).toBeVisible();
+  const { x, y } = await getCenterPoint(getMap(page));
+  await page.mouse.click(x + offset.x, y + offset.y);
+}
+
+/** Taps a marker by position, because a neighbour's touch target may cover its element. */
+export async function tapMapMarker(page: Page, name: string | RegExp) {
+  const { x, y } = await getCenterPoint(getMapMarker(page, name));
+  await page.mouse.click(x, y);
+}
+
+/** Drags the map's content by about `offset` pixels. */
+export async function dragMap(page: Page, offset: Point) {
+  const { x, y } = await getCenterPoint(getMap(page));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + offset.x, y + offset.y, { steps: 10 });
+  await page.mouse.up();
+}
