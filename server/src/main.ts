@@ -1,3 +1,5 @@
+// Must precede every module that defines a schema. It makes validating a push several times faster.
+import 'zod/compile';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import type { FastifyInstance } from 'fastify';

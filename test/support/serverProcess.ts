@@ -13,8 +13,9 @@ export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 export async function startServerProcess(
   storage: Pick<TestStorage, 'databaseUrl' | 'mediaDirectory'>,
   settings: Record<string, string> = {},
+  nodeArguments = ['--import', 'tsx', 'server/src/main.ts'],
 ) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: REPOSITORY_ROOT,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {

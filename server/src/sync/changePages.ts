@@ -7,6 +7,11 @@ export const DEFAULT_PAGE_CHANGE_COUNT = 2_000;
 const PAGE_BYTES_PER_CHANGE = 1024;
 const MIN_PAGE_BYTES = 64 * 1024;
 
+const SYNC_ORDER_WINDOW = sql`(order by sync_time_us rows unbounded preceding)`;
+const HAS_NEXT_ROW = sql<boolean>`lead(true, 1, false) over ${SYNC_ORDER_WINDOW}`;
+const PRECEDING_BYTES = sql<number>`
+  sum(octet_length(record_json)) over ${SYNC_ORDER_WINDOW} - octet_length(record_json)`;
+
 interface PageQuery {
   projectIds: string[];
   afterTimeUs: number;
@@ -23,43 +28,41 @@ interface ChangePage {
   more: boolean;
 }
 
-/** Reads the records written after `afterTimeUs`, from one snapshot. */
-export async function readChangePage(
-  db: Database,
-  { projectIds, afterTimeUs, limit, liveKinds }: PageQuery,
-): Promise<ChangePage> {
-  const maxBytes = Math.max(MIN_PAGE_BYTES, limit * PAGE_BYTES_PER_CHANGE);
-  const kindFilter = liveKinds ? sql`and kind = any(${liveKinds}) and not deleted` : sql``;
-  const { rows } = await sql<{ changes: string | null; lastTimeUs: string | null; more: boolean }>`
-    with candidates as (
-      select record.*
-      from unnest(${projectIds}::uuid[]) as project (id), lateral (
-        select kind, record_json, sync_time_us from records
-        where project_id = project.id and sync_time_us > ${afterTimeUs} ${kindFilter}
-        order by sync_time_us limit ${limit}
-      ) as record
-      order by sync_time_us limit ${limit}
-    ), measured as (
-      select *, sum(octet_length(record_json)) over (order by sync_time_us rows unbounded preceding)
-        - octet_length(record_json) as preceding_bytes
-      from candidates
-    ), page as (
-      select
-        string_agg('{"kind":"' || kind || '","record":' || record_json || '}', ',' order by sync_time_us) as changes,
-        max(sync_time_us) as last_time_us
-      from measured where preceding_bytes < ${maxBytes}
-    )
-    select changes, last_time_us, exists (
-      select from records
-      where project_id = any(${projectIds}::uuid[]) and sync_time_us > last_time_us ${kindFilter}
-    ) as more
-    from page
-  `.execute(db);
-  const [page] = rows;
+/** Selects one row more than `limit`, which shows whether another page follows. */
+function selectCandidates(db: Database, { projectIds, afterTimeUs, limit, liveKinds }: PageQuery) {
+  const query = db
+    .selectFrom('records')
+    .select(['kind', 'recordJson', 'syncTimeUs'])
+    .where((builder) => builder.or(projectIds.map((id) => builder('projectId', '=', id))))
+    .where(sql<boolean>`sync_time_us > ${afterTimeUs}`)
+    .orderBy('syncTimeUs')
+    // With a constant limit and the stale statistics that follow a large import, the planner sorts
+    // the whole project for every page. The subquery makes it read the index in order instead.
+    .limit(sql<number>`(select ${limit + 1}::integer)`);
+  return liveKinds ? query.where('kind', 'in', liveKinds).where('deleted', '=', false) : query;
+}
+
+/** Reads the records written after `afterTimeUs`. The record that crosses the byte budget is kept. */
+export async function readChangePage(db: Database, query: PageQuery): Promise<ChangePage> {
+  const maxBytes = Math.max(MIN_PAGE_BYTES, query.limit * PAGE_BYTES_PER_CHANGE);
+  const measured = db
+    .selectFrom(selectCandidates(db, query).as('candidates'))
+    .selectAll()
+    .select([PRECEDING_BYTES.as('precedingBytes'), HAS_NEXT_ROW.as('hasNext')]);
+  const rows = await db
+    .selectFrom(measured.as('measured'))
+    .select(['kind', 'recordJson', 'syncTimeUs', 'hasNext'])
+    .where('precedingBytes', '<', maxBytes)
+    .orderBy('syncTimeUs')
+    .limit(query.limit)
+    .execute();
+
+  const changes = rows.map(({ kind, recordJson }) => `{"kind":"${kind}","record":${recordJson}}`);
+  const lastRow = rows.at(-1);
   return {
-    changesJson: `[${page?.changes ?? ''}]`,
-    lastTimeUs: Number(page?.lastTimeUs ?? afterTimeUs),
-    more: page?.more ?? false,
+    changesJson: `[${changes.join(',')}]`,
+    lastTimeUs: Number(lastRow?.syncTimeUs ?? query.afterTimeUs),
+    more: lastRow?.hasNext ?? false,
   };
 }
 
