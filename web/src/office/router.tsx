@@ -16,6 +16,10 @@ const projectRoutes: RouteObject[] = [
     Component: RecordsLayout,
     children: [
       {
+        path: 'map/*',
+        lazy: { Component: async () => (await import('./editor/MapPage')).MapPage },
+      },
+      {
         path: 'maintenance',
         lazy: {
           Component: async () => (await import('./maintenance/MaintenancePage')).MaintenancePage,

@@ -1,4 +1,11 @@
-import { Brand } from '../components/Brand';
+import { QueryProvider } from '../data/QueryProvider';
 import { renderApp } from '../renderApp';
+import { ShareViewer } from './ShareViewer';
 
-renderApp(<Brand />);
+const [, , token = ''] = location.pathname.split('/');
+
+renderApp(
+  <QueryProvider>
+    <ShareViewer token={token} />
+  </QueryProvider>,
+);

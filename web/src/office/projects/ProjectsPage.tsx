@@ -12,8 +12,16 @@ import { CustomerSection } from './CustomerSection';
 import { ProjectDialog } from './ProjectDialog';
 import { projectsQuery } from './projectsQuery';
 
-function getCustomerNames(projects: readonly Project[]): string[] {
-  return sortRows([...new Set(projects.map((project) => project.customerName))], (name) => name);
+/** As on the server, names that differ only in case are the same customer. */
+function groupByCustomer(projects: readonly Project[]) {
+  const groups = new Map<string, { customerName: string; projects: Project[] }>();
+  for (const project of sortRows(projects, ({ name }) => name)) {
+    const key = project.customerName.toLowerCase();
+    const group = groups.get(key) ?? { customerName: project.customerName, projects: [] };
+    group.projects.push(project);
+    groups.set(key, group);
+  }
+  return sortRows([...groups.values()], (group) => group.customerName);
 }
 
 export function ProjectsPage() {
@@ -31,11 +39,11 @@ export function ProjectsPage() {
         />
       );
     }
-    const matches = filterRows(
-      sortRows(projects, (project) => project.name),
-      searchText,
-      (project) => [project.name, project.customerName, project.waterDistrict],
-    );
+    const matches = filterRows(projects, searchText, (project) => [
+      project.name,
+      project.customerName,
+      project.waterDistrict,
+    ]);
     return (
       <>
         <SearchBox
@@ -44,11 +52,10 @@ export function ProjectsPage() {
           onChange={setSearchText}
         />
         {matches.length === 0 && <NoMatchesState />}
-        {getCustomerNames(matches).map((customerName) => (
+        {groupByCustomer(matches).map((group) => (
           <CustomerSection
-            key={customerName}
-            customerName={customerName}
-            projects={matches.filter((project) => project.customerName === customerName)}
+            key={group.customerName}
+            {...group}
             onEdit={(project) => setDialog({ project })}
           />
         ))}
@@ -67,7 +74,7 @@ export function ProjectsPage() {
       {dialog && (
         <ProjectDialog
           project={dialog.project}
-          customerNames={getCustomerNames(query.data ?? [])}
+          customerNames={groupByCustomer(query.data ?? []).map((group) => group.customerName)}
           onClose={() => setDialog(null)}
         />
       )}
