@@ -7,6 +7,7 @@ import {
   useLocalValue,
   useLocalValueActions,
   usePhotoActions,
+  useRecord,
   type DraftPhoto,
 } from '../../store';
 import { TaskQueue } from '../../store/storage/TaskQueue';
