@@ -4,6 +4,7 @@ export * from './assets';
 export * from './entities';
 export * from './geo';
 export * from './limits';
+export * from './matchesQuery';
 export * from './placement';
 export * from './species';
 export * from './sync';
