@@ -7,7 +7,9 @@ const TILE_SIZE_PX = 256;
 const CELL_SIZE_PX = 64;
 
 function createGridLayer() {
-  const tile = new OffscreenCanvas(TILE_SIZE_PX, TILE_SIZE_PX);
+  const tile = document.createElement('canvas');
+  tile.width = TILE_SIZE_PX;
+  tile.height = TILE_SIZE_PX;
   const context = tile.getContext('2d');
   if (!context) throw new Error('The browser provides no 2D canvas context');
   context.fillStyle = mapColors.grid;
