@@ -1,11 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { LatLng } from '@swardline/core';
-import {
-  createScreenProjection,
-  getMetersPerDp,
-  type Point,
-} from '../../../mobile/src/components/map/projection';
+import { convertToRadians, type LatLng } from '@swardline/core';
 
+interface Point {
+  x: number;
+  y: number;
+}
+
+const METERS_PER_DEGREE = 111_319.49;
 const METERS_PER_UNIT = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
 
 export function getMap(page: Page) {
@@ -37,16 +38,12 @@ export async function getMetersPerPixel(page: Page): Promise<number> {
 export async function getPagePoint(page: Page, position: LatLng): Promise<Point> {
   const userPoint = await getCenterPoint(getMapMarker(page, 'My position'));
   const userPosition = await page.evaluate(() => window.simulator.getState().position);
-  const zoom = Math.log2(
-    getMetersPerDp({ center: position, zoom: 0 }) / (await getMetersPerPixel(page)),
-  );
-  const offset = createScreenProjection({
-    center: userPosition,
-    zoom,
-    width: 0,
-    height: 0,
-  }).project(position);
-  return { x: userPoint.x + offset.x, y: userPoint.y + offset.y };
+  const pixelsPerLatDeg = METERS_PER_DEGREE / (await getMetersPerPixel(page));
+  const pixelsPerLngDeg = pixelsPerLatDeg * Math.cos(convertToRadians(position.lat));
+  return {
+    x: userPoint.x + (position.lng - userPosition.lng) * pixelsPerLngDeg,
+    y: userPoint.y - (position.lat - userPosition.lat) * pixelsPerLatDeg,
+  };
 }
 
 /** Taps `position`, which must be in view. */

@@ -9,8 +9,8 @@ import { PlacementDescription } from '../../components/map/PlacementDescription'
 import { ProjectMapView } from '../../components/map/ProjectMapView';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { getErrorMessage } from '../../store';
 import { createMoveOverlay } from './placementOverlays';
 import { ToolBar } from './ToolBar';
 import { usePlacementTools } from './usePlacementTools';
@@ -20,7 +20,7 @@ interface MovePointEditorProps {
   /** The saved asset, whose pin the editor replaces. */
   assetId?: string;
   assetName?: string;
-  onConfirm: (placement: Placement) => Promise<void>;
+  onConfirm: (placement: Placement) => Promise<void> | void;
 }
 
 export function MovePointEditor({
@@ -32,8 +32,7 @@ export function MovePointEditor({
   const navigation = useNavigation();
   const [newPlacement, setNewPlacement] = useState<Placement | null>(null);
   const [focusPosition, setFocusPosition] = useState(currentPlacement);
-  const [isSaving, setIsSaving] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { runAction, isBusy, errorMessage } = useAsyncAction();
   const disableGuard = useDiscardGuard(newPlacement !== null);
   const tools = usePlacementTools(previewPlacement, { closesAfterPlacing: true });
 
@@ -43,15 +42,9 @@ export function MovePointEditor({
   }
 
   async function confirmPlacement(placement: Placement) {
-    setIsSaving(true);
-    try {
-      await onConfirm(placement);
-      disableGuard();
-      navigation.goBack();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-      setIsSaving(false);
-    }
+    await onConfirm(placement);
+    disableGuard();
+    navigation.goBack();
   }
 
   const summaryPanel = (
@@ -62,8 +55,8 @@ export function MovePointEditor({
         <Button
           label="Use this position"
           icon="checkmark-outline"
-          isBusy={isSaving}
-          onPress={() => confirmPlacement(newPlacement)}
+          isBusy={isBusy}
+          onPress={() => runAction(() => confirmPlacement(newPlacement))}
         />
       ) : (
         <AppText variant="detail">Tap the new position, or use Drop or Throw.</AppText>

@@ -1,4 +1,5 @@
 import { getAssetName, type Placement } from '@swardline/core';
+import { useDraftPlacement } from '../../components/assets/useAssetDrafts';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/ToastProvider';
@@ -9,6 +10,7 @@ import { MovePointEditor } from './MovePointEditor';
 export function MovePointScreen({ route }: ScreenProps<'MovePoint'>) {
   const { assetId } = route.params;
   const asset = useRecord('asset', assetId);
+  const draft = useDraftPlacement();
   const { saveRecord } = useRecordActions();
   const showToast = useToast();
 
@@ -23,6 +25,15 @@ export function MovePointScreen({ route }: ScreenProps<'MovePoint'>) {
         assetId={asset.id}
         assetName={getAssetName(asset)}
         onConfirm={savePlacement}
+      />
+    );
+  }
+  if (!assetId && draft.placement) {
+    return (
+      <MovePointEditor
+        currentPlacement={draft.placement}
+        assetId={draft.assetId}
+        onConfirm={draft.setPlacement}
       />
     );
   }

@@ -1,7 +1,9 @@
 import type { Placement } from '@swardline/core';
 import { useEffect } from 'react';
+import { AssetDraftBanner } from '../../components/assets/AssetDraftBanner';
 import { LocationPrompt } from '../../components/location/LocationPrompt';
 import { ProjectMapView } from '../../components/map/ProjectMapView';
+import { PickedPhotoRecovery } from '../../components/photos/PickedPhotoRecovery';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useProject } from '../../store';
@@ -27,10 +29,16 @@ export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'
     navigation.navigate('AssetForm', { projectId, placement });
   }
 
-  const banner = activeTool === null && (
+  const banner = (
     <>
-      <LocationPrompt />
-      <ProjectStatusBanner />
+      <PickedPhotoRecovery />
+      {activeTool === null && (
+        <>
+          <LocationPrompt />
+          <AssetDraftBanner />
+          <ProjectStatusBanner />
+        </>
+      )}
     </>
   );
   return (
