@@ -9,6 +9,7 @@ import { authRoutes } from './accounts/authRoutes';
 import { passwordRoutes } from './accounts/passwordRoutes';
 import { userRoutes } from './accounts/userRoutes';
 import type { AppContext, RoutePlugin } from './context';
+import { exportRoutes } from './exports/exportRoutes';
 import { handleError } from './http/handleError';
 import { createNotFoundError } from './http/HttpError';
 import { createLoggerOptions, type LogOptions } from './http/logger';
@@ -44,6 +45,7 @@ const AUTHENTICATED_ROUTES = [
   syncRoutes,
   photoRoutes,
   documentRoutes,
+  exportRoutes,
   shareLinkRoutes,
   speciesRoutes,
 ];

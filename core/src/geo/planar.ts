@@ -59,12 +59,13 @@ export function findIntersection(first: Segment, second: Segment): LocalPoint | 
   return findTouchingEndpoint(first, second) ?? findTouchingEndpoint(second, first);
 }
 
-export function getRingAreaM2(ring: readonly LocalPoint[]): number {
+/** Positive for a counterclockwise `ring`. */
+export function getSignedAreaM2(ring: readonly LocalPoint[]): number {
   const doubledAreaM2 = ring.reduce((sumM2, start, index) => {
     const end = getRingElement(ring, index + 1);
     return sumM2 + start.x * end.y - end.x * start.y;
   }, 0);
-  return Math.abs(doubledAreaM2) / 2;
+  return doubledAreaM2 / 2;
 }
 
 function findFarthestPoint(ring: readonly LocalPoint[], from: LocalPoint): LocalPoint {

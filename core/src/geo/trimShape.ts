@@ -1,7 +1,7 @@
 import { findCrossings, type Crossing } from './crossings';
 import { createLocalProjection } from './localProjection';
 import { measureArea } from './measureArea';
-import { getPlanarDistanceM, getRingAreaM2 } from './planar';
+import { getPlanarDistanceM, getSignedAreaM2 } from './planar';
 import { createRing, getRingElement, removeRepeatedPoints, type RingPoint } from './ring';
 import type { ShapeVertex } from './shapeEditor';
 
@@ -40,7 +40,7 @@ function removeOvershoot(ring: RingPoint[], vertices: readonly ShapeVertex[]): R
 function isSmallLoop({ crossingPoint, points }: Loop, ringAreaM2: number): boolean {
   const lengthM = Math.max(...points.map((point) => getPlanarDistanceM(crossingPoint, point)));
   if (lengthM > MAX_LOOP_LENGTH_M) return false;
-  const areaM2 = getRingAreaM2([crossingPoint, ...points]);
+  const areaM2 = Math.abs(getSignedAreaM2([crossingPoint, ...points]));
   return areaM2 <= lengthM * MAX_LOOP_MEAN_WIDTH_M && areaM2 <= ringAreaM2 * MAX_LOOP_AREA_RATIO;
 }
 
@@ -59,7 +59,7 @@ function splitRing(
 
 /** Replaces each small loop with its crossing point. Overlapping loops take one pass each. */
 function removeSmallLoops(ring: RingPoint[]): RingPoint[] {
-  const ringAreaM2 = getRingAreaM2(ring);
+  const ringAreaM2 = Math.abs(getSignedAreaM2(ring));
   const replacements = new Map<RingPoint, RingPoint[]>();
   for (const crossing of findCrossings(ring)) {
     const loop = splitRing(ring, crossing).find((side) => isSmallLoop(side, ringAreaM2));
@@ -80,8 +80,11 @@ function removeSmallLoops(ring: RingPoint[]): RingPoint[] {
  */
 export function trimShape(vertices: readonly ShapeVertex[]): ShapeVertex[] | null {
   const { unproject } = createLocalProjection(getRingElement(vertices, 0));
-  const trimmedVertices = removeSmallLoops(removeOvershoot(createRing(vertices), vertices)).map(
-    (point) => ({ ...vertices[point.vertexIndex], ...unproject(point) }),
-  );
+  const ring = createRing(vertices);
+  const originalPoints = new Set(ring);
+  const trimmedVertices = removeSmallLoops(removeOvershoot(ring, vertices)).map((point) => {
+    const vertex = getRingElement(vertices, point.vertexIndex);
+    return originalPoints.has(point) ? vertex : { ...vertex, ...unproject(point) };
+  });
   return measureArea(trimmedVertices).ok ? trimmedVertices : null;
 }
