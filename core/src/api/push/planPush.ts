@@ -41,13 +41,14 @@ export function getEditKey(recordId: string, editId: string): string {
   return `${recordId}/${editId}`;
 }
 
-/** A push changes only `deleted` and `updatedAt` of a stored photo. */
+/** A push changes only `deleted` and `updatedAt` of a photo. Only an upload sets `remoteKey`. */
 function restrictPhotoChange(change: ValidChange, stored: StoredVersion | undefined): ValidChange {
-  if (stored?.kind !== 'photo') {
+  if (change.kind !== 'photo') {
     return change;
   }
   const { deleted, updatedAt } = change.record;
-  return { ...change, kind: 'photo', record: { ...stored.record, deleted, updatedAt } };
+  const photo = stored?.kind === 'photo' ? stored.record : { ...change.record, remoteKey: null };
+  return { ...change, record: { ...photo, deleted, updatedAt } };
 }
 
 /** Applies a batch in order, without side effects. Each change sees the changes before it. */
@@ -126,19 +127,17 @@ export function planPush(changes: (ValidChange | PushRejection)[], context: Push
     }
   }
 
-  function applyChange(change: ValidChange): PushResult {
-    const rejection = findRejection(change, context, getVersion);
+  function applyChange(pushed: ValidChange): PushResult {
+    const rejection = findRejection(pushed, context, getVersion);
     if (rejection) {
       return rejection;
     }
-    const stored = getVersion(change.record.id);
+    const stored = getVersion(pushed.record.id);
+    const change = restrictPhotoChange(pushed, stored);
     if (!stored) {
       return applyCreate(change);
     }
-    return (
-      findRepeatResult(change.editId, stored) ??
-      applyUpdate(restrictPhotoChange(change, stored), stored)
-    );
+    return findRepeatResult(change.editId, stored) ?? applyUpdate(change, stored);
   }
 
   plan.results = changes.map((change) => ('status' in change ? change : applyChange(change)));
