@@ -51,19 +51,19 @@ test('a break late in the month turns the badge amber and leads with the catch-u
 });
 
 test('names the days that the projection rests on', () => {
-  expect(getAdviceForReadings([8, 0], [15, 8400]).footnotes).toContain(
+  expect(getAdviceForReadings([8, 0], [15, 8400]).footnote).toContain(
     'From the 7 days since 8 June',
   );
 });
 
 test('marks a projection from under three days as rough', () => {
-  expect(getAdviceForReadings([8, 0], [10, 2400]).footnotes).toContain(
+  expect(getAdviceForReadings([8, 0], [10, 2400]).footnote).toContain(
     'From the 2 days since 8 June (rough)',
   );
 });
 
 test("estimates the usage before the month's first reading", () => {
-  expect(getAdviceForReadings([-6, 0], [8, 16_800]).footnotes).toContain(
+  expect(getAdviceForReadings([-6, 0], [8, 16_800]).footnote).toContain(
     'Use is counted from 8 June. Since 1 June it is about 8,850 gal.',
   );
 });

@@ -18,8 +18,8 @@ export interface Advice {
   badge: Badge;
   headline: string;
   secondLine: string | null;
-  /** What the figures rest on. */
-  footnotes: string[];
+  /** What the figures rest on. Empty when there is no projection. */
+  footnote: string;
 }
 
 const STATUS_BADGES: Record<BudgetStatus, Badge> = {
@@ -62,9 +62,9 @@ function describeCatchUp({ month, catchUpPct, adjustPct }: MonthForecast): strin
 
 function describeBasis({ basis, projected }: MonthForecast, timeZone: string): string | null {
   if (projected === null) return null;
-  if (!basis) return 'From less than a day of readings (rough)';
+  if (!basis) return 'From less than a day of readings (rough).';
   const text = `From the ${formatDuration(basis.durationMs)} since ${formatProjectDay(basis.startMs, timeZone)}`;
-  return basis.durationMs < MIN_RELIABLE_BASIS_MS ? `${text} (rough)` : text;
+  return basis.durationMs < MIN_RELIABLE_BASIS_MS ? `${text} (rough).` : `${text}.`;
 }
 
 /** `usedToDate` omits the days before the month's first reading, which the budget still pays for. */
@@ -84,15 +84,17 @@ export function getAdvice(forecast: MonthForecast, unit: MeterUnit, timeZone: st
   const statusLine = describeStatus(forecast);
   const catchUpLine = describeCatchUp(forecast);
   const badge = getBudgetBadge(forecast);
-  const footnotes = [
+  const footnote = [
     describeBasis(forecast, timeZone),
     describeUncountedUsage(forecast, unit, timeZone),
-  ].filter((footnote) => footnote !== null);
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   if (isRunningHigh(forecast) && catchUpLine && forecast.projectedAtPace !== null) {
     const totalText = formatVolume(forecast.projectedAtPace, unit);
     const secondLine = `${statusLine} on average, but the current pace ends the month at ${totalText}`;
-    return { badge, headline: catchUpLine, secondLine, footnotes };
+    return { badge, headline: catchUpLine, secondLine, footnote };
   }
-  return { badge, headline: statusLine, secondLine: catchUpLine, footnotes };
+  return { badge, headline: statusLine, secondLine: catchUpLine, footnote };
 }

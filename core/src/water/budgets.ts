@@ -4,7 +4,7 @@ import { formatNumberInput } from '../units';
 import { formatMonthRange, listMonths, shiftMonth } from './projectTime';
 import { TYPED_DECIMAL_COUNT } from './volume';
 
-/** The years that a form can page to, relative to the twelve months that start this month. */
+/** The years that a form can page to, relative to the twelve months that it opens on. */
 const MIN_YEAR_OFFSET = -3;
 const MAX_YEAR_OFFSET = 1;
 
@@ -23,8 +23,8 @@ export function getBudget(budgets: readonly Budget[], month: string): number | n
   return budgets.find((budget) => budget.month === month)?.volume ?? null;
 }
 
-export function getBudgetPage(currentMonth: string, yearOffset: number): BudgetPage {
-  const firstMonth = shiftMonth(currentMonth, yearOffset * monthsInYear);
+export function getBudgetPage(startMonth: string, yearOffset: number): BudgetPage {
+  const firstMonth = shiftMonth(startMonth, yearOffset * monthsInYear);
   return {
     title: formatMonthRange(firstMonth, monthsInYear),
     months: listMonths(firstMonth, monthsInYear),
@@ -34,9 +34,9 @@ export function getBudgetPage(currentMonth: string, yearOffset: number): BudgetP
 }
 
 /** Returns a text for every month of every page, and for every other month in `budgets`. */
-export function getBudgetTexts(budgets: readonly Budget[], currentMonth: string): BudgetTexts {
+export function getBudgetTexts(budgets: readonly Budget[], startMonth: string): BudgetTexts {
   const editableMonths = listMonths(
-    shiftMonth(currentMonth, MIN_YEAR_OFFSET * monthsInYear),
+    shiftMonth(startMonth, MIN_YEAR_OFFSET * monthsInYear),
     (MAX_YEAR_OFFSET - MIN_YEAR_OFFSET + 1) * monthsInYear,
   );
   return Object.fromEntries([

@@ -15,10 +15,12 @@ export function formatDuration(durationMs: number): string {
 
 /** Formats `interval` as "14 HCF (10,473 gal) in 7 days, or 2 HCF a day". */
 export function formatIntervalUsage(
-  { usage, startMs, endMs }: Interval,
+  interval: Interval | null,
   unit: MeterUnit,
   unitSystem: UnitSystem,
 ): string {
+  if (!interval) return 'First reading';
+  const { usage, startMs, endMs } = interval;
   if (usage === null) return 'Use since the previous reading is unknown';
   const durationMs = endMs - startMs;
   const text = `${formatVolumeWithConversion(usage, unit, unitSystem)} in ${formatDuration(durationMs)}`;

@@ -1,5 +1,7 @@
 export * from './advice';
 export * from './budgets';
+export { getRolloverUnits } from './carryOver';
+export * from './checkReading';
 export * from './formatInterval';
 export * from './intervals';
 export * from './meterForm';
@@ -9,6 +11,5 @@ export * from './monthlyUsage';
 export * from './projectTime';
 export * from './readingForm';
 export * from './readingHistory';
-export * from './readingWarning';
 export * from './recommend';
 export * from './volume';

@@ -23,10 +23,9 @@ export interface UsageTotal {
   durationMs: number;
 }
 
-/** The last two keys only make the order independent of the input order. */
-function compareReadings(first: DialReading, second: DialReading): number {
+/** Orders readings with the same `readAt`. The last two keys only make the order deterministic. */
+function compareSimultaneous(first: DialReading, second: DialReading): number {
   return (
-    Date.parse(first.readAt) - Date.parse(second.readAt) ||
     first.value - second.value ||
     Number(second.baseline ?? false) - Number(first.baseline ?? false) ||
     (second.carryOver ?? -1) - (first.carryOver ?? -1)
@@ -35,7 +34,14 @@ function compareReadings(first: DialReading, second: DialReading): number {
 
 /** Returns the readings that are not deleted, oldest first. */
 export function sortReadings<Item extends DialReading>(readings: readonly Item[]): Item[] {
-  return readings.filter((reading) => !reading.deleted).sort(compareReadings);
+  return readings
+    .filter((reading) => !reading.deleted)
+    .map((reading) => ({ reading, timeMs: Date.parse(reading.readAt) }))
+    .sort(
+      (first, second) =>
+        first.timeMs - second.timeMs || compareSimultaneous(first.reading, second.reading),
+    )
+    .map(({ reading }) => reading);
 }
 
 /** Returns the items of `sortedReadings` between which `reading` sorts. */
@@ -43,8 +49,12 @@ export function findNeighbors<Item extends DialReading>(
   sortedReadings: readonly Item[],
   reading: DialReading,
 ): { previous: Item | undefined; next: Item | undefined } {
-  const earlierCount = sortedReadings.filter((item) => compareReadings(item, reading) <= 0).length;
+  const earlierCount = sortReadings([...sortedReadings, reading]).indexOf(reading);
   return { previous: sortedReadings[earlierCount - 1], next: sortedReadings[earlierCount] };
+}
+
+export function isUnconfirmedDecrease(earlier: DialReading, later: DialReading): boolean {
+  return !later.baseline && later.value < earlier.value;
 }
 
 function getDialUnits(earlier: DialReading, later: DialReading): number | null {

@@ -52,9 +52,9 @@ describe('budget helpers', () => {
 
 describe('describeScaleChanges', () => {
   test.each([
-    [{ unit: 'gallons', multiplier: '1.0' }, []],
-    [{ unit: 'hcf', multiplier: '1' }, [expect.stringContaining('100 gal becomes 100 HCF')]],
-    [{ unit: 'gallons', multiplier: '10' }, [expect.stringContaining('100 gal becomes 1,000 gal')]],
+    [{ unit: 'gallons', multiplier: '1.0' }, null],
+    [{ unit: 'hcf', multiplier: '1' }, expect.stringContaining('100 gal becomes 100 HCF')],
+    [{ unit: 'gallons', multiplier: '10' }, expect.stringContaining('100 gal becomes 1,000 gal')],
   ])('describes the effect of %j', (values, expected) => {
     expect(describeScaleChanges(createMeter(), values)).toEqual(expected);
   });

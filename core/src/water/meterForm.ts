@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { getAssetName } from '../assets';
 import {
   MAX_METER_MULTIPLIER,
   MAX_METER_VALUE,
   meterSchema,
+  type Asset,
   type Budget,
   type Meter,
 } from '../entities';
@@ -39,28 +41,53 @@ function listBudgets(volumesByMonth: Record<string, number | null>): Budget[] {
 export const meterFormSchema = z.object({
   label: meterSchema.shape.label,
   unit: meterSchema.shape.unit,
-  assetId: meterSchema.shape.assetId.unwrap(),
+  /** Blank for a meter that is not on the map. */
+  assetId: z.string().transform((assetId) => assetId || null),
   multiplier: multiplierTextSchema,
+  budgetPeriod: meterSchema.shape.budgetPeriod,
   budgets: z.record(z.string(), budgetTextSchema).transform(listBudgets),
 });
 export type MeterFormValues = z.input<typeof meterFormSchema>;
 export type MeterFields = z.output<typeof meterFormSchema>;
 
-export function getMeterFormValues(meter: MeterFields, currentMonth: string): MeterFormValues {
+export const NEW_METER_FIELDS: MeterFields = {
+  label: '',
+  unit: 'gallons',
+  assetId: null,
+  multiplier: 1,
+  budgetPeriod: 'monthly',
+  budgets: [],
+};
+
+export function getMeterFormValues(meter: MeterFields, startMonth: string): MeterFormValues {
   return {
     label: meter.label,
     unit: meter.unit,
-    assetId: meter.assetId,
+    assetId: meter.assetId ?? '',
     multiplier: formatNumberInput(meter.multiplier, TYPED_DECIMAL_COUNT),
-    budgets: getBudgetTexts(meter.budgets, currentMonth),
+    budgets: getBudgetTexts(meter.budgets, startMonth),
   };
 }
 
-/** Returns what saving `values` does to the existing readings of `meter`, one sentence pair a change. */
+/** Returns the meter assets that no meter other than `meterId` is linked to. */
+export function getMeterAssetOptions(
+  assets: readonly Asset[],
+  meters: readonly Meter[],
+  meterId: string | undefined,
+): { value: string; label: string }[] {
+  const linkedAssetIds = new Set(
+    meters.filter(({ id }) => id !== meterId).map(({ assetId }) => assetId),
+  );
+  return assets
+    .filter((asset) => asset.type === 'meter' && !linkedAssetIds.has(asset.id))
+    .map((asset) => ({ value: asset.id, label: getAssetName(asset) }));
+}
+
+/** Describes what saving `values` does to the past readings of `meter`, or returns null. */
 export function describeScaleChanges(
   meter: Pick<Meter, 'unit' | 'multiplier'>,
   values: Pick<MeterFormValues, 'unit' | 'multiplier'>,
-): string[] {
+): string | null {
   const messages: string[] = [];
   if (values.unit !== meter.unit) {
     const before = formatVolume(EXAMPLE_VOLUME, meter.unit);
@@ -77,5 +104,5 @@ export function describeScaleChanges(
       `All past use is recalculated with the new multiplier: ${before} becomes ${after}. Budgets stay as they are.`,
     );
   }
-  return messages;
+  return messages.join(' ') || null;
 }

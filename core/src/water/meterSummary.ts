@@ -3,7 +3,7 @@ import { formatAge } from '../units';
 import { getBudgetBadge, isRunningHigh, type Badge } from './advice';
 import { sortReadings } from './intervals';
 import { getDayStartMs, getMonthRange, type ProjectDay } from './projectTime';
-import { getLatestNote, type IntervalNote } from './readingHistory';
+import { getHistoryEntry, type IntervalNote } from './readingHistory';
 import { forecastMonth, type MonthForecast } from './recommend';
 import { formatDialValue } from './volume';
 
@@ -50,14 +50,13 @@ function compareWorstFirst(first: MeterSummary, second: MeterSummary): number {
   );
 }
 
-/** `projectReadings` may include the readings of other meters. */
 export function summarizeMeter(
   meter: Meter,
-  projectReadings: readonly Reading[],
+  meterReadings: readonly Reading[],
   today: ProjectDay,
   timeZone: string,
 ): MeterSummary {
-  const readings = sortReadings(projectReadings.filter((reading) => reading.meterId === meter.id));
+  const readings = sortReadings(meterReadings);
   const readTimesMs = readings.map((reading) => Date.parse(reading.readAt));
   const latestReadAtMs = readTimesMs.at(-1) ?? -Infinity;
   const todayStartMs = getDayStartMs(today, timeZone);
@@ -68,7 +67,7 @@ export function summarizeMeter(
     readings,
     forecast,
     badge: forecast ? getBudgetBadge(forecast) : UNREAD_BADGE,
-    note: getLatestNote(readings, meter.multiplier),
+    note: getHistoryEntry(readings, readings.length - 1, meter.multiplier).note,
     isReadToday: latestReadAtMs >= todayStartMs,
     previousVisitMs: readTimesMs.filter((timeMs) => timeMs < todayStartMs).at(-1) ?? null,
   };
@@ -88,10 +87,17 @@ export function summarizeMeters(
     .sort(compareWorstFirst);
 }
 
+/** Counts the meters that are over budget or running high. */
+export function countMetersNeedingCut(summaries: readonly MeterSummary[]): number {
+  return summaries.filter(
+    ({ forecast }) => forecast && (forecast.status === 'over' || isRunningHigh(forecast)),
+  ).length;
+}
+
 export function describeLastReading({ readings }: MeterSummary, nowMs: number): string {
   const reading = readings.at(-1);
   if (!reading) return 'No readings yet';
-  return `Last reading ${formatDialValue(reading.value)}, ${formatAge(Date.parse(reading.readAt), nowMs)}`;
+  return `${formatDialValue(reading.value)} · ${formatAge(Date.parse(reading.readAt), nowMs)}`;
 }
 
 /** A meter that was never visited sorts last. */

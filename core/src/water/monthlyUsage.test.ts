@@ -14,9 +14,9 @@ test('a month before the first reading has no actual', () => {
 });
 
 test('a partly measured month gets its share of the interval', () => {
-  expect(may).toMatchObject({ actual: expect.closeTo(11_550), isComplete: false });
+  expect(may).toMatchObject({ actual: expect.closeTo(11_550), isPartial: true });
 });
 
 test('a month inside one interval is compared with its budget', () => {
-  expect(june).toMatchObject({ actual: 36_000, isComplete: true, isOverBudget: true });
+  expect(june).toMatchObject({ actual: 36_000, isPartial: false, isOverBudget: true });
 });

@@ -10,8 +10,8 @@ export interface MonthlyUsage {
   actual: number | null;
   budget: number | null;
   isOverBudget: boolean;
-  /** True when known intervals cover the whole month. */
-  isComplete: boolean;
+  /** True when known intervals cover only part of the month. */
+  isPartial: boolean;
 }
 
 /** Shares each known interval between `months` in proportion to time. */
@@ -25,13 +25,14 @@ export function getMonthlyUsage(
   return months.map((month) => {
     const range = getMonthRange(month, timeZone);
     const { usage, durationMs } = sumUsageInRange(intervals, range);
+    const actual = durationMs === 0 && usage === 0 ? null : usage;
     const budget = getBudget(meter.budgets, month);
     return {
       month,
-      actual: durationMs === 0 && usage === 0 ? null : usage,
+      actual,
       budget,
       isOverBudget: budget !== null && !isAtMost(usage, budget),
-      isComplete: durationMs === range.endMs - range.startMs,
+      isPartial: actual !== null && durationMs < range.endMs - range.startMs,
     };
   });
 }

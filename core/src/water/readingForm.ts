@@ -10,7 +10,7 @@ import {
 import { formatNumberInput, numberTextSchema } from '../units';
 import { getCarryOver, getDialChange } from './carryOver';
 import { findNeighbors, type DialReading } from './intervals';
-import type { ReadingContext } from './readingWarning';
+import type { ReadingContext } from './checkReading';
 import { recommend } from './recommend';
 import { formatDialValue, TYPED_DECIMAL_COUNT } from './volume';
 
@@ -25,24 +25,35 @@ const dialValueSchema = z
   .nonnegative('A reading cannot be negative')
   .max(MAX_METER_VALUE, 'This reading has too many digits');
 
-const readingFieldsSchema = z.object({
-  value: numberTextSchema.pipe(dialValueSchema),
-  /** Null means now. */
-  readAt: timestampSchema.nullable(),
+/** The form's state as typed, which is also its draft. */
+export const readingFormValuesSchema = z.object({
+  value: z.string(),
+  readAt: timestampSchema,
+  /** False while `readAt` is the time at which `value` was typed. */
+  isTimeChosen: z.boolean(),
   isReplacement: z.boolean(),
+  oldFinalValue: z.string(),
+  newStartValue: z.string(),
+});
+export type ReadingFormValues = z.infer<typeof readingFormValuesSchema>;
+
+const readingFieldsSchema = readingFormValuesSchema.extend({
+  value: numberTextSchema.pipe(dialValueSchema),
   oldFinalValue: numberTextSchema.pipe(dialValueSchema.nullable()),
   newStartValue: numberTextSchema.pipe(dialValueSchema.nullable()),
 });
-export type ReadingFormValues = z.input<typeof readingFieldsSchema>;
 type ReadingFields = z.output<typeof readingFieldsSchema>;
 
-export const EMPTY_READING_FORM: ReadingFormValues = {
-  value: '',
-  readAt: null,
-  isReplacement: false,
-  oldFinalValue: '',
-  newStartValue: '',
-};
+export function createEmptyReadingValues(nowMs: number): ReadingFormValues {
+  return {
+    value: '',
+    readAt: new Date(nowMs).toISOString(),
+    isTimeChosen: false,
+    isReplacement: false,
+    oldFinalValue: '',
+    newStartValue: '',
+  };
+}
 
 export function getReadingFormValues(
   reading: Reading,
@@ -53,6 +64,7 @@ export function getReadingFormValues(
   return {
     value: formatNumberInput(reading.value, TYPED_DECIMAL_COUNT),
     readAt: reading.readAt,
+    isTimeChosen: true,
     isReplacement: dialChange?.kind === 'replacement',
     oldFinalValue: formatNumberInput(dialChange?.oldFinalValue ?? null, TYPED_DECIMAL_COUNT),
     newStartValue: formatNumberInput(dialChange?.newStartValue ?? null, TYPED_DECIMAL_COUNT),
@@ -100,9 +112,10 @@ export function createReadingFormSchema(
 ) {
   return readingFieldsSchema.transform((fields, context): ReadingEntry => {
     const { value, oldFinalValue, newStartValue } = fields;
-    const nowMs = getNowMs();
-    const readAt = fields.readAt ?? new Date(nowMs).toISOString();
-    if (Date.parse(readAt) > nowMs) {
+    const now = new Date(getNowMs()).toISOString();
+    // A sync can correct the clock backwards between typing and saving.
+    const readAt = fields.isTimeChosen || fields.readAt < now ? fields.readAt : now;
+    if (readAt > now) {
       context.addIssue({
         code: 'custom',
         path: ['readAt'],

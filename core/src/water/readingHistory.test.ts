@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
 import { createReading, createReadings } from '../../../test/support/waterFixtures';
 import { applyRollover } from './readingForm';
-import { getLatestNote, getReadingHistory } from './readingHistory';
+import { getHistoryEntry } from './readingHistory';
 
 const weeklyReadings = createReadings([1, 9950], [8, 9970], [15, 9985]);
 
-test('lists the readings newest first with the usage that led to each', () => {
-  const usages = getReadingHistory(weeklyReadings, 10).map((entry) => entry.interval?.usage);
-  expect(usages).toEqual([150, 200, undefined]);
+test('gives the usage that led to each reading', () => {
+  const usages = [0, 1, 2].map(
+    (index) => getHistoryEntry(weeklyReadings, index, 10).interval?.usage,
+  );
+  expect(usages).toEqual([undefined, 200, 150]);
 });
 
 test.each([
@@ -24,5 +26,5 @@ test.each([
   ],
   ['a replacement', createReading(22, 3, { baseline: true }), 'Meter replaced'],
 ])('gives the note for %s', (_description, reading, expectedLabel) => {
-  expect(getLatestNote([...weeklyReadings, reading], 1)?.label).toBe(expectedLabel);
+  expect(getHistoryEntry([...weeklyReadings, reading], 3, 1).note?.label).toBe(expectedLabel);
 });

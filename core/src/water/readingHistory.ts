@@ -1,18 +1,26 @@
 import type { Reading } from '../entities';
 import type { Badge } from './advice';
 import { getDialChange } from './carryOver';
-import { getIntervals, isKnownInterval, type Interval } from './intervals';
+import {
+  getInterval,
+  getIntervals,
+  isKnownInterval,
+  isUnconfirmedDecrease,
+  type Interval,
+} from './intervals';
 import { classifyUsage, getUsualDailyUsage, MIN_DAILY_INTERVAL_MS } from './usualUsage';
+
+/** Bounds the cost of one entry. The usual usage needs only a few intervals of a day or more. */
+const LOOKBACK_READING_COUNT = 20;
 
 export interface IntervalNote extends Badge {
   tone: 'danger' | 'warning' | 'info';
-  /** The note as a sentence that says what to do. */
-  message: string;
+  /** What to do about it. Null for a note that needs no action. */
+  warning: string | null;
 }
 
 export interface HistoryEntry {
-  reading: Reading;
-  /** The interval that ends at `reading`. Null for a meter's first reading. */
+  /** Null for a meter's first reading. */
   interval: Interval | null;
   note: IntervalNote | null;
 }
@@ -21,29 +29,29 @@ const NOTES = {
   leak: {
     label: 'Check for a leak',
     tone: 'danger',
-    message: 'Check for a leak. Daily use has at least doubled.',
+    warning: 'Check for a leak. Daily use has at least doubled.',
   },
   noUse: {
     label: 'No water used',
     tone: 'warning',
-    message:
+    warning:
       'No water used since the previous reading. If irrigation is on, check the controller and the meter.',
   },
   lower: {
     label: 'Lower than the previous reading',
     tone: 'warning',
-    message:
+    warning:
       'The last reading is lower than the previous one, so it is not counted. Correct one of them.',
   },
   rollover: {
     label: 'Dial rolled over',
     tone: 'info',
-    message: 'The dial rolled over. The last reading is a new baseline.',
+    warning: null,
   },
   replacement: {
     label: 'Meter replaced',
     tone: 'info',
-    message: 'The meter was replaced. The last reading is a new baseline.',
+    warning: null,
   },
 } satisfies Record<string, IntervalNote>;
 
@@ -61,40 +69,24 @@ function getUsageNote(
   return classifyUsage(interval, usualDailyUsage, multiplier) === 'high' ? NOTES.leak : null;
 }
 
-function getNote(
+/** Returns the interval that ends at index `readingIndex` of `sortedReadings`, with its note. */
+export function getHistoryEntry(
   sortedReadings: readonly Reading[],
-  intervals: readonly Interval[],
   readingIndex: number,
   multiplier: number,
-): IntervalNote | null {
+): HistoryEntry {
   const reading = sortedReadings[readingIndex];
   const previous = sortedReadings[readingIndex - 1];
-  const interval = intervals[readingIndex - 1];
-  if (!reading || !previous || !interval) return null;
-  if (!reading.baseline && reading.value < previous.value) return NOTES.lower;
+  if (!reading || !previous) return { interval: null, note: null };
+
+  const interval = getInterval(previous, reading, multiplier);
+  if (isUnconfirmedDecrease(previous, reading)) return { interval, note: NOTES.lower };
+
+  const earlierReadings = sortedReadings.slice(
+    Math.max(0, readingIndex - LOOKBACK_READING_COUNT),
+    readingIndex,
+  );
+  const usageNote = getUsageNote(interval, getIntervals(earlierReadings, multiplier), multiplier);
   const dialChange = getDialChange(previous.value, reading);
-  return getUsageNote(interval, intervals, multiplier) ?? (dialChange && NOTES[dialChange.kind]);
-}
-
-export function getLatestNote(
-  sortedReadings: readonly Reading[],
-  multiplier: number,
-): IntervalNote | null {
-  const intervals = getIntervals(sortedReadings, multiplier);
-  return getNote(sortedReadings, intervals, sortedReadings.length - 1, multiplier);
-}
-
-/** Returns an entry for each of `sortedReadings`, newest first. */
-export function getReadingHistory(
-  sortedReadings: readonly Reading[],
-  multiplier: number,
-): HistoryEntry[] {
-  const intervals = getIntervals(sortedReadings, multiplier);
-  return sortedReadings
-    .map((reading, index) => ({
-      reading,
-      interval: intervals[index - 1] ?? null,
-      note: getNote(sortedReadings, intervals, index, multiplier),
-    }))
-    .reverse();
+  return { interval, note: usageNote ?? (dialChange && NOTES[dialChange.kind]) };
 }

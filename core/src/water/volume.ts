@@ -1,4 +1,4 @@
-import type { MeterUnit } from '../entities';
+import { METER_UNITS, type Meter, type MeterUnit } from '../entities';
 import { formatNumber, type UnitSystem } from '../units';
 
 export const METER_UNIT_LABELS: Record<MeterUnit, string> = {
@@ -7,6 +7,11 @@ export const METER_UNIT_LABELS: Record<MeterUnit, string> = {
   hcf: 'HCF',
   m3: 'Cubic metres',
 };
+
+export const METER_UNIT_OPTIONS = METER_UNITS.map((unit) => ({
+  value: unit,
+  label: METER_UNIT_LABELS[unit],
+}));
 
 export const METER_UNIT_SYMBOLS: Record<MeterUnit, string> = {
   gallons: 'gal',
@@ -32,6 +37,12 @@ export function convertVolume(volume: number, fromUnit: MeterUnit, toUnit: Meter
 
 export function formatDialValue(value: number): string {
   return formatNumber(value, TYPED_DECIMAL_COUNT);
+}
+
+/** Formats what a meter's dial counts: "HCF", "Gallons × 100". */
+export function formatMeterScale({ unit, multiplier }: Pick<Meter, 'unit' | 'multiplier'>): string {
+  const unitLabel = METER_UNIT_LABELS[unit];
+  return multiplier === 1 ? unitLabel : `${unitLabel} × ${formatDialValue(multiplier)}`;
 }
 
 /** Formats `volume` without a unit, with more decimals for a smaller value. */

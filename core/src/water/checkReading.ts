@@ -1,4 +1,4 @@
-import type { Meter } from '../entities';
+import type { Meter, Reading } from '../entities';
 import type { UnitSystem } from '../units';
 import { getBudget } from './budgets';
 import { formatIntervalUsage } from './formatInterval';
@@ -7,6 +7,7 @@ import {
   getInterval,
   getIntervals,
   isKnownInterval,
+  isUnconfirmedDecrease,
   type DialReading,
   type Interval,
 } from './intervals';
@@ -18,14 +19,12 @@ import { formatDialValue, formatVolume } from './volume';
 export interface ReadingContext {
   meter: Pick<Meter, 'unit' | 'multiplier' | 'budgets'>;
   /** The meter's readings in order, without the one being corrected. */
-  otherReadings: readonly DialReading[];
+  otherReadings: readonly Reading[];
   timeZone: string;
 }
 
-export interface ReadingWarning {
-  title: string;
-  message: string;
-}
+export type ReadingCheck =
+  { kind: 'lower'; previous: Reading } | { kind: 'unusual'; message: string };
 
 /** Returns a sentence that compares `interval` with the usual usage, or null when they are close. */
 function describeDeviation(
@@ -55,32 +54,33 @@ function describeDeviation(
 }
 
 /** Returns the question to ask before `reading` is saved, or null when it fits both neighbours. */
-export function getReadingWarning(
+export function checkReading(
   reading: DialReading,
   context: ReadingContext,
   unitSystem: UnitSystem,
-): ReadingWarning | null {
+): ReadingCheck | null {
   const { meter, otherReadings, timeZone } = context;
   const { previous, next } = findNeighbors(otherReadings, reading);
 
-  function describeNeighbor({ value, readAt }: DialReading): string {
+  function describeReading({ value, readAt }: DialReading): string {
     return `${formatDialValue(value)} on ${formatProjectDay(Date.parse(readAt), timeZone)}`;
   }
 
   function describeUnusualInterval(earlier: DialReading, later: DialReading): string | null {
-    if (!later.baseline && later.value < earlier.value) {
-      return `The dial would go backwards, from ${describeNeighbor(earlier)} to ${describeNeighbor(later)}.`;
-    }
     const interval = getInterval(earlier, later, meter.multiplier);
     const deviationText = describeDeviation(interval, context);
     if (!deviationText) return null;
     const usageText = formatIntervalUsage(interval, meter.unit, unitSystem);
-    return `From ${describeNeighbor(earlier)} to ${describeNeighbor(later)} is ${usageText}. ${deviationText}`;
+    return `From ${describeReading(earlier)} to ${describeReading(later)} is ${usageText}. ${deviationText}`;
   }
 
-  const previousMessage = previous && describeUnusualInterval(previous, reading);
-  const nextMessage = next && describeUnusualInterval(reading, next);
-  const isAboveNext = next !== undefined && reading.value > next.value;
-  const message = isAboveNext ? (nextMessage ?? previousMessage) : (previousMessage ?? nextMessage);
-  return message ? { title: `Is ${formatDialValue(reading.value)} right?`, message } : null;
+  if (previous && isUnconfirmedDecrease(previous, reading)) return { kind: 'lower', previous };
+  if (next && isUnconfirmedDecrease(reading, next)) {
+    const message = `The dial would go backwards, from ${describeReading(reading)} to ${describeReading(next)}.`;
+    return { kind: 'unusual', message };
+  }
+  const message =
+    (previous && describeUnusualInterval(previous, reading)) ??
+    (next && describeUnusualInterval(reading, next));
+  return message ? { kind: 'unusual', message } : null;
 }

@@ -6,49 +6,56 @@ import {
   TIME_ZONE,
 } from '../../../test/support/waterFixtures';
 import { applyRollover } from './readingForm';
-import { getReadingWarning } from './readingWarning';
+import { checkReading } from './checkReading';
 
 const meter = createMeter({ unit: 'hcf', budgets: [{ month: '2026-06', volume: 60 }] });
 const weeklyReadings = createReadings([1, 4472], [8, 4486], [15, 4500]);
 
-function getWarningMessage(reading, otherReadings = weeklyReadings) {
-  return getReadingWarning(reading, { meter, otherReadings, timeZone: TIME_ZONE }, 'imperial')
-    ?.message;
+function getCheckMessage(reading, otherReadings = weeklyReadings) {
+  return checkReading(reading, { meter, otherReadings, timeZone: TIME_ZONE }, 'imperial')?.message;
 }
 
 describe('a latest reading', () => {
   test('passes with usual usage', () => {
-    expect(getWarningMessage(createReading(22, 4516))).toBeUndefined();
+    expect(getCheckMessage(createReading(22, 4516))).toBeUndefined();
   });
 
   test('is questioned when two digits are swapped', () => {
-    expect(getWarningMessage(createReading(22, 4561))).toBe(
+    expect(getCheckMessage(createReading(22, 4561))).toBe(
       'From 4,500 on 15 June to 4,561 on 22 June is 61 HCF (45,631 gal) in 7 days, or 8.71 HCF a day. This meter usually uses 2 HCF a day.',
     );
   });
 
   test('is questioned when usage is far below the usual', () => {
-    expect(getWarningMessage(createReading(22, 4502))).toContain('usually uses 2 HCF a day');
+    expect(getCheckMessage(createReading(22, 4502))).toContain('usually uses 2 HCF a day');
   });
 
   test("passes when a day's usage falls in one hour", () => {
-    expect(getWarningMessage(createReading(15 + 1 / 24, 4503))).toBeUndefined();
+    expect(getCheckMessage(createReading(15 + 1 / 24, 4503))).toBeUndefined();
   });
 
   test('passes when a whole-number dial moves by one unit', () => {
     expect(
-      getWarningMessage(createReading(15, 11), createReadings([1, 10], [8, 10])),
+      getCheckMessage(createReading(15, 11), createReadings([1, 10], [8, 10])),
     ).toBeUndefined();
   });
 
   test('passes after one unusual week', () => {
     expect(
-      getWarningMessage(createReading(29, 4614), [...weeklyReadings, createReading(22, 4600)]),
+      getCheckMessage(createReading(29, 4614), [...weeklyReadings, createReading(22, 4600)]),
     ).toBeUndefined();
   });
 
   test('is questioned when a confirmed rollover implies a whole turn of the dial', () => {
-    expect(getWarningMessage(applyRollover(createReading(22, 4416), 4500))).toContain('9,916 HCF');
+    expect(getCheckMessage(applyRollover(createReading(22, 4416), 4500))).toContain('9,916 HCF');
+  });
+});
+
+test('a lower reading is reported with the previous one', () => {
+  const context = { meter, otherReadings: weeklyReadings, timeZone: TIME_ZONE };
+  expect(checkReading(createReading(11, 4480), context, 'metric')).toEqual({
+    kind: 'lower',
+    previous: weeklyReadings[1],
   });
 });
 
@@ -56,28 +63,28 @@ describe('a second reading', () => {
   const firstReadings = createReadings([1, 4500]);
 
   test('is questioned when usage is far above the budget', () => {
-    expect(getWarningMessage(createReading(10, 4561), firstReadings)).toContain(
+    expect(getCheckMessage(createReading(10, 4561), firstReadings)).toContain(
       'The budget allows 2 HCF a day',
     );
   });
 
   test('passes when usage is far below the budget', () => {
-    expect(getWarningMessage(createReading(10, 4502), firstReadings)).toBeUndefined();
+    expect(getCheckMessage(createReading(10, 4502), firstReadings)).toBeUndefined();
   });
 });
 
 describe('a back-dated reading', () => {
   test('passes between its neighbours', () => {
-    expect(getWarningMessage(createReading(11, 4492))).toBeUndefined();
+    expect(getCheckMessage(createReading(11, 4492))).toBeUndefined();
   });
 
   test('is questioned when it is above the next reading', () => {
-    expect(getWarningMessage(createReading(11, 4592))).toBe(
+    expect(getCheckMessage(createReading(11, 4592))).toBe(
       'The dial would go backwards, from 4,592 on 11 June to 4,500 on 15 June.',
     );
   });
 
   test('is questioned when it makes the following interval unusual', () => {
-    expect(getWarningMessage(createReading(-6, 445))).toContain('to 4,472 on 1 June');
+    expect(getCheckMessage(createReading(-6, 445))).toContain('to 4,472 on 1 June');
   });
 });
