@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatMonth, getAdvice, type Meter, type MonthForecast } from '@swardline/core';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { StatusPill } from '../../components/StatusPill';
+import { useProject } from '../../store';
+import { spacing, tones } from '../../theme';
+import { BudgetBar } from './BudgetBar';
+
+export function RecommendationCard({ meter, forecast }: { meter: Meter; forecast: MonthForecast }) {
+  const navigation = useNavigation();
+  const { timeZone } = useProject();
+  const { badge, headline, secondLine, footnote } = getAdvice(forecast, meter.unit, timeZone);
+  const color = tones[badge.tone].foreground;
+
+  function openBudgets() {
+    navigation.navigate('MeterForm', {
+      projectId: meter.projectId,
+      meterId: meter.id,
+      budgetMonth: forecast.month,
+    });
+  }
+
+  return (
+    <Card style={[styles.card, { borderColor: color }]}>
+      <View style={styles.header}>
+        <StatusPill {...badge} />
+        <AppText variant="detail">{formatMonth(forecast.month)}</AppText>
+      </View>
+      <View style={styles.lines}>
+        <AppText role="heading" aria-level={2} variant="heading" color={color}>
+          {headline}
+        </AppText>
+        {secondLine ? <AppText>{secondLine}</AppText> : null}
+      </View>
+      <BudgetBar recommendation={forecast} unit={meter.unit} tone={badge.tone} />
+      {footnote ? <AppText variant="detail">{footnote}</AppText> : null}
+      {forecast.status === 'no_budget' && (
+        <Button variant="secondary" label="Set a budget" onPress={openBudgets} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 2, padding: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  lines: { gap: spacing.xs },
+});
