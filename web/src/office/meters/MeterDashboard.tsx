@@ -1,0 +1,67 @@
+import { formatMeterScale, type MeterSummary } from '@swardline/core';
+import { useState } from 'react';
+import { IoCreateOutline, IoTrashOutline } from 'react-icons/io5';
+import { Button, IconButton } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Layout';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { useDeleteRecord } from '../records/useDeleteRecord';
+import { MeterAdvice } from './MeterAdvice';
+import { MeterDialog } from './MeterDialog';
+import { MonthlyUsageCard } from './MonthlyUsageCard';
+import { ReadingTable } from './ReadingTable';
+
+interface MeterDashboardProps {
+  summary: MeterSummary;
+  currentMonth: string;
+}
+
+export function MeterDashboard({ summary, currentMonth }: MeterDashboardProps) {
+  const { meter, readings, forecast, note } = summary;
+  const [isEditing, setIsEditing] = useState(false);
+  const deleteAction = useDeleteRecord();
+
+  return (
+    <Stack>
+      <ErrorNotice error={deleteAction.error} />
+      <Card
+        title={meter.label}
+        description={formatMeterScale(meter)}
+        actions={
+          <>
+            <Button
+              variant="secondary"
+              label="Edit meter and budgets"
+              icon={IoCreateOutline}
+              onClick={() => setIsEditing(true)}
+            />
+            <IconButton
+              label="Delete meter"
+              icon={IoTrashOutline}
+              onClick={() => deleteAction.mutate({ kind: 'meter', record: meter })}
+            />
+          </>
+        }
+      >
+        {note?.warning && <Notice tone={note.tone} message={note.warning} />}
+        {forecast ? (
+          <MeterAdvice forecast={forecast} unit={meter.unit} />
+        ) : (
+          <Notice
+            tone="info"
+            message="No reading this month. Advice appears once the meter is read on the phone."
+          />
+        )}
+      </Card>
+      <MonthlyUsageCard summary={summary} currentMonth={currentMonth} />
+      {readings.length > 0 && <ReadingTable summary={summary} />}
+      {isEditing && (
+        <MeterDialog
+          meter={meter}
+          currentMonth={currentMonth}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Stack>
+  );
+}
