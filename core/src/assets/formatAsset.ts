@@ -1,6 +1,8 @@
 import {
   ASSET_TYPE_INFO,
+  CONDITION,
   getAttributeDefinitions,
+  RISK,
   type AssetAttribute,
   type AssetAttributes,
   type AttributeKey,
@@ -27,6 +29,18 @@ export const RISK_TONES = {
   moderate: 'warning',
   high: 'danger',
 } as const satisfies Record<NonNullable<AssetAttributes['risk']>, Tone>;
+
+/** Returns the recorded condition and risk, each with the tone of its status pill. */
+export function getRatings({ condition, risk }: AssetAttributes): { label: string; tone: Tone }[] {
+  return [
+    ...CONDITION.options
+      .filter(({ value }) => value === condition)
+      .map(({ value, label }) => ({ label, tone: CONDITION_TONES[value] })),
+    ...RISK.options
+      .filter(({ value }) => value === risk)
+      .map(({ value, label }) => ({ label: `${label} risk`, tone: RISK_TONES[value] })),
+  ];
+}
 
 /** A size under 10 keeps two decimals, which pipe sizes such as 1.25 in need. */
 export function formatSize(

@@ -31,7 +31,7 @@ export const TRUNK_DIAMETER = {
   max: 1500,
 } as const;
 
-const CONDITION = {
+export const CONDITION = {
   key: 'condition',
   label: 'Condition',
   exportName: 'CONDITION',
@@ -44,7 +44,7 @@ const CONDITION = {
   ],
 } as const;
 
-const RISK = {
+export const RISK = {
   key: 'risk',
   label: 'Risk',
   exportName: 'RISK',

@@ -27,10 +27,14 @@ export function useAssetDrafts(): AssetDraft[] {
   return useLocalValue(ASSET_DRAFTS) ?? [];
 }
 
-/** Both actions take effect at once and ignore a failed write, which Save reports in its turn. */
+/** A change takes effect at once. Its write error is ignored, because Save reports the same fault. */
 export function useAssetDraftActions() {
   const { getValue, setValue } = useLocalValueActions(ASSET_DRAFTS);
   const { getDraftPhotos, removeDraftPhotos } = usePhotoListActions();
+
+  function getDraft(assetId: string | undefined): AssetDraft | undefined {
+    return getValue()?.find((draft) => draft.assetId === assetId);
+  }
 
   function getOtherDrafts(assetId: string): AssetDraft[] {
     return (getValue() ?? []).filter((draft) => draft.assetId !== assetId);
@@ -47,7 +51,7 @@ export function useAssetDraftActions() {
     ]);
   }
 
-  return { storeDraft, removeDraft };
+  return { getDraft, storeDraft, removeDraft };
 }
 
 /** Reads and replaces the placement of the newest draft, which is that of the open form. */

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage, useProject } from '../../store';
+import { useProject } from '../../store';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Notice } from '../Notice';
+import { useAsyncAction } from '../useAsyncAction';
 import { PhotoStrip } from './PhotoStrip';
 import type { PhotoTarget } from './photoTarget';
 import { useCameraPermission } from './useCameraPermission';
@@ -20,16 +20,7 @@ export function PhotoField({ target }: { target: PhotoTarget }) {
   const { permission } = useCameraPermission();
   const { pickPhotos } = usePhotoPicker();
   const photoCount = usePhotoList(target.parentId).length;
-  const [isPicking, setIsPicking] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  function openPicker() {
-    setIsPicking(true);
-    setErrorMessage(null);
-    pickPhotos(target)
-      .catch((error) => setErrorMessage(getErrorMessage(error)))
-      .finally(() => setIsPicking(false));
-  }
+  const { runAction, isBusy, errorMessage } = useAsyncAction();
 
   if (target.mode === 'singleDraft' && photoCount > 0) {
     return <PhotoStrip parentId={target.parentId} />;
@@ -51,8 +42,8 @@ export function PhotoField({ target }: { target: PhotoTarget }) {
           variant="secondary"
           icon="images-outline"
           label="Library"
-          isBusy={isPicking}
-          onPress={openPicker}
+          isBusy={isBusy}
+          onPress={() => runAction(() => pickPhotos(target))}
         />
       </ButtonRow>
       {permission === 'denied' && (

@@ -1,5 +1,18 @@
-import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/routes';
+import { AssetEditor } from './form/AssetEditor';
+import { useInitialDraft } from './form/useInitialDraft';
+import { MissingAsset } from './MissingAsset';
 
-export function AssetFormScreen() {
-  return <Screen title="AssetForm">{null}</Screen>;
+export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>) {
+  const { projectId } = route.params;
+  const initialDraft = useInitialDraft(route.params);
+  if (!initialDraft) return <MissingAsset />;
+  return (
+    <AssetEditor
+      initialDraft={initialDraft}
+      onAdjust={() => navigation.navigate('MovePoint', { projectId })}
+      onSave={() => navigation.popTo('AssetDetail', { projectId, assetId: initialDraft.assetId })}
+      onSaveAndNext={navigation.goBack}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
@@ -6,13 +5,8 @@ import { Notice } from '../../components/Notice';
 import { UPLOAD_STATES } from '../../components/photos/uploadStates';
 import { usePhotoListActions } from '../../components/photos/usePhotoList';
 import { StatusPill } from '../../components/StatusPill';
-import {
-  getErrorMessage,
-  usePhotoActions,
-  usePhotoUploadState,
-  useRecord,
-  type DraftPhoto,
-} from '../../store';
+import { useAsyncAction } from '../../components/useAsyncAction';
+import { usePhotoActions, usePhotoUploadState, useRecord, type DraftPhoto } from '../../store';
 import { spacing } from '../../theme';
 
 /** The upload state of `photo`, with Retry and Delete. */
@@ -22,11 +16,7 @@ export function PhotoActions({ photo }: { photo: DraftPhoto }) {
   const { removeDraftPhotos } = usePhotoListActions();
   const record = useRecord('photo', photo.id);
   const uploadState = usePhotoUploadState(photo.id);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
-
-  function showError(error: unknown) {
-    setErrorMessage(getErrorMessage(error));
-  }
+  const { runAction, errorMessage } = useAsyncAction();
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -36,7 +26,7 @@ export function PhotoActions({ photo }: { photo: DraftPhoto }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await (record ? deletePhoto(record) : removeDraftPhotos([photo])).catch(showError);
+    await (record ? deletePhoto(record) : removeDraftPhotos([photo]));
   }
 
   return (
@@ -47,14 +37,14 @@ export function PhotoActions({ photo }: { photo: DraftPhoto }) {
           <StatusPill {...UPLOAD_STATES[uploadState]} />
         </View>
         {uploadState === 'failed' && (
-          <Button label="Retry" onPress={() => retryUpload(photo.id).catch(showError)} />
+          <Button label="Retry" onPress={() => runAction(() => retryUpload(photo.id))} />
         )}
         <Button
           variant="danger"
           icon="trash-outline"
           label="Delete"
           accessibilityLabel="Delete photo"
-          onPress={confirmDeletion}
+          onPress={() => runAction(confirmDeletion)}
         />
       </View>
     </>

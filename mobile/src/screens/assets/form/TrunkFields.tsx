@@ -1,0 +1,58 @@
+import { getLengthSymbol, LIMITS, type UnitSystem } from '@swardline/core';
+import { useController, useFieldArray } from 'react-hook-form';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/ChoiceField';
+import { FormTextField } from '../../../components/FormTextField';
+import { IconButton } from '../../../components/IconButton';
+import { DerivedDiameter } from './DerivedDiameter';
+import type { AssetForm } from './useAssetForm';
+
+const MEASURE_OPTIONS = [
+  { value: 'diameter', label: 'Diameter' },
+  { value: 'circumference', label: 'Circumference' },
+] as const;
+
+/** How the trunk is measured, and its stems after the first. */
+export function TrunkFields({ form, unitSystem }: { form: AssetForm; unitSystem: UnitSystem }) {
+  const { control } = form;
+  const { field } = useController({ control, name: 'isCircumference' });
+  const { fields: extraStems, append, remove } = useFieldArray({ control, name: 'extraStems' });
+  const stemCount = extraStems.length + 1;
+
+  return (
+    <>
+      <ChoiceField
+        label="Trunk measured as"
+        options={MEASURE_OPTIONS}
+        value={field.value ? 'circumference' : 'diameter'}
+        onChange={(measure) => field.onChange(measure === 'circumference')}
+      />
+      {extraStems.map((stem, index) => (
+        <FormTextField
+          key={stem.id}
+          control={control}
+          name={`extraStems.${index}.size`}
+          label={`Stem ${index + 2}`}
+          unit={getLengthSymbol('cm', unitSystem)}
+          inputMode="decimal"
+          enterKeyHint="done"
+          trailing={
+            <IconButton
+              icon="close-circle-outline"
+              label={`Remove stem ${index + 2}`}
+              onPress={() => remove(index)}
+            />
+          }
+        />
+      ))}
+      {stemCount > 1 && <DerivedDiameter form={form} unitSystem={unitSystem} />}
+      <Button
+        variant="secondary"
+        icon="add-outline"
+        label="Add stem"
+        disabled={stemCount >= LIMITS.stemCount}
+        onPress={() => append({ size: '' })}
+      />
+    </>
+  );
+}
