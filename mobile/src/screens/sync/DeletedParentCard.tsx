@@ -5,8 +5,8 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/ToastProvider';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { useCurrentUser, useSyncActions, type DeletedParent } from '../../store';
-import { useAsyncAction } from './useAsyncAction';
 
 interface DeletedParentCardProps {
   project: Project;
@@ -15,7 +15,7 @@ interface DeletedParentCardProps {
 
 export function DeletedParentCard({ project, parent }: DeletedParentCardProps) {
   const { restoreDeletedParent, dismissDeletedParent } = useSyncActions();
-  const { runAction, isRunning, errorMessage } = useAsyncAction();
+  const { runAction, isBusy, errorMessage } = useAsyncAction();
   const showToast = useToast();
   const canRestore = canDeleteRecord(useCurrentUser(), parent.kind);
   const childNoun = parent.kind === 'meter' ? 'readings' : 'photos';
@@ -37,14 +37,14 @@ export function DeletedParentCard({ project, parent }: DeletedParentCardProps) {
           variant="secondary"
           label="Dismiss"
           accessibilityLabel={`Dismiss notice about ${parent.name}`}
-          disabled={isRunning}
+          disabled={isBusy}
           onPress={() => runAction(() => dismissDeletedParent(project.id, parent))}
         />
         {canRestore && (
           <Button
             label="Restore"
             accessibilityLabel={`Restore ${parent.name}`}
-            disabled={isRunning}
+            disabled={isBusy}
             onPress={() => runAction(restoreParent)}
           />
         )}

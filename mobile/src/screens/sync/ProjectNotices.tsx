@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@swardline/core';
 import { Notice } from '../../components/Notice';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSyncActions, type ProjectSummary } from '../../store';
 import { DeletedParentCard } from './DeletedParentCard';
-import { useAsyncAction } from './useAsyncAction';
 
 /** What happened to a project that the user has to know about or decide on. */
 export function ProjectNotices({ summary }: { summary: ProjectSummary }) {

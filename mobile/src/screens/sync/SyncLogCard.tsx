@@ -10,11 +10,11 @@ import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/StatusPill';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { useCurrentUser, useRecord } from '../../store';
 import { hasSameContent } from '../../store/records/entryTransitions';
 import { DifferenceTable } from './DifferenceTable';
 import { RecordHeader } from './RecordHeader';
-import { useAsyncAction } from './useAsyncAction';
 
 interface SyncLogCardProps {
   entry: SyncLogEntry;
@@ -25,7 +25,7 @@ export function SyncLogCard({ entry, onRestore }: SyncLogCardProps) {
   const { kind, loser, winner, loggedAt } = entry;
   const user = useCurrentUser();
   const currentRecord = useRecord(kind, loser.id);
-  const { runAction, isRunning, errorMessage } = useAsyncAction();
+  const { runAction, isBusy, errorMessage } = useAsyncAction();
   const requestConfirmation = useConfirm();
 
   // TypeScript does not keep the link between `kind` and `winner` in a new object.
@@ -63,7 +63,7 @@ export function SyncLogCard({ entry, onRestore }: SyncLogCardProps) {
           icon="arrow-undo-outline"
           label="Restore"
           accessibilityLabel={`Restore ${name}`}
-          isBusy={isRunning}
+          isBusy={isBusy}
           onPress={confirmRestore}
         />
       )}

@@ -1,14 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDateTime } from '@swardline/core';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
 import type { ProjectSummary } from '../../store';
 import { colors, spacing } from '../../theme';
-
-function describeLastSync(timeMs: number | null): string {
-  return timeMs === null ? 'Not synced yet' : `Synced ${formatDateTime(new Date(timeMs))}`;
-}
 
 export function SyncLogLinks({ summaries }: { summaries: readonly ProjectSummary[] }) {
   const { navigate } = useNavigation();
@@ -23,13 +18,13 @@ export function SyncLogLinks({ summaries }: { summaries: readonly ProjectSummary
         </AppText>
         <AppText variant="detail">Edits that crossed with someone else’s</AppText>
       </View>
-      {memberSummaries.map(({ project, lastSyncTimeMs }) => (
+      {memberSummaries.map(({ project }) => (
         <ListCard
           key={project.id}
           icon="git-compare-outline"
           iconColor={colors.secondary}
           title={project.name}
-          lines={[describeLastSync(lastSyncTimeMs)]}
+          lines={[project.customerName]}
           onPress={() => navigate('SyncLog', { projectId: project.id })}
         />
       ))}

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { ScreenList } from '../../components/ScreenContent';
+import { useSyncRefresh } from '../../components/useSyncRefresh';
 import { useUnsentItems, type ProjectSummary } from '../../store';
 import { ProjectNotices } from './ProjectNotices';
 import { SyncLogLinks } from './SyncLogLinks';
@@ -16,6 +17,7 @@ interface SyncQueueProps {
 
 export function SyncQueue({ projectId, summaries }: SyncQueueProps) {
   const items = useUnsentItems(projectId);
+  const refreshProps = useSyncRefresh();
   const sortedItems = useMemo(
     () => [...items].sort((a, b) => STATE_ORDER[a.state] - STATE_ORDER[b.state]),
     [items],
@@ -23,6 +25,7 @@ export function SyncQueue({ projectId, summaries }: SyncQueueProps) {
 
   return (
     <ScreenList
+      {...refreshProps}
       data={sortedItems}
       renderItem={({ item }) => {
         const summary = summaries.find(({ project }) => project.id === item.projectId);

@@ -1,14 +1,12 @@
-import { Avatar } from '../../components/Avatar';
-import { Screen } from '../../components/Screen';
-import { useCurrentUser, useProjectSummaries } from '../../store';
+import { TabScreen } from '../../components/TabScreen';
+import { useProjectSummaries } from '../../store';
 import { SyncQueue } from './SyncQueue';
 
 export function SyncScreen() {
-  const user = useCurrentUser();
   const summaries = useProjectSummaries();
   return (
-    <Screen isRoot title="Sync status" actions={<Avatar displayName={user.displayName} />}>
+    <TabScreen title="Sync status">
       <SyncQueue summaries={summaries} />
-    </Screen>
+    </TabScreen>
   );
 }

@@ -5,10 +5,10 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSyncActions, useSyncStatus, type UnsentItem } from '../../store';
 import { spacing, tones } from '../../theme';
 import { describeProgress, describeSyncStatus } from './describeSyncStatus';
-import { useAsyncAction } from './useAsyncAction';
 
 interface SyncStatusCardProps {
   items: readonly UnsentItem[];

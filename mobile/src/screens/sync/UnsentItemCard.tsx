@@ -6,10 +6,10 @@ import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/StatusPill';
+import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSyncActions, type UnsentItem } from '../../store';
 import { tones } from '../../theme';
 import { RecordHeader } from './RecordHeader';
-import { useAsyncAction } from './useAsyncAction';
 import { useRecordLink } from './useRecordLink';
 
 const PILLS_BY_STATE = {
@@ -34,7 +34,7 @@ interface UnsentItemCardProps {
 
 export function UnsentItemCard({ item, projectName, isProjectRemoved }: UnsentItemCardProps) {
   const { retryItem, discardItem, shareUnsentPhoto } = useSyncActions();
-  const { runAction, isRunning, errorMessage } = useAsyncAction();
+  const { runAction, isBusy, errorMessage } = useAsyncAction();
   const requestConfirmation = useConfirm();
   const openRecord = useRecordLink(item.entry);
   const pill = PILLS_BY_STATE[item.state];
@@ -53,7 +53,7 @@ export function UnsentItemCard({ item, projectName, isProjectRemoved }: UnsentIt
   }
 
   function getButtonProps(label: string) {
-    return { label, accessibilityLabel: `${label} ${item.name}`, disabled: isRunning };
+    return { label, accessibilityLabel: `${label} ${item.name}`, disabled: isBusy };
   }
 
   return (
