@@ -12,6 +12,8 @@ import {
   useUpdateSettings,
 } from '../../store';
 import { useLiveFix } from '../location/useLiveFix';
+import { Notice } from '../Notice';
+import { useAsyncAction } from '../useAsyncAction';
 import { AssetPickerDialog } from './AssetPickerDialog';
 import { DETAIL_ZOOM, fitViewport, zoomViewport } from './camera';
 import { getAssetIndex } from './features/AssetIndex';
@@ -21,7 +23,6 @@ import { getVisibleOverlayMarkers } from './features/overlayMarkers';
 import { getAreaCorners } from './features/visibleAreas';
 import { MapControls } from './MapControls';
 import { PlainMap } from './PlainMap';
-import { getMetersPerDp } from './projection';
 import { ScaleBar } from './ScaleBar';
 import { useMapViewport, type MapFocus } from './useMapViewport';
 import { useProjectScene } from './useProjectScene';
@@ -32,7 +33,6 @@ export interface MapPress {
   position: LatLng;
   /** The key of the overlay marker under the finger. */
   markerKey: string | null;
-  metersPerDp: number;
 }
 
 interface ProjectMapViewProps {
@@ -59,6 +59,7 @@ function SizedMap({
   const { ImageryMap } = usePorts().map;
   const { isImageryEnabled } = useSettings();
   const updateSettings = useUpdateSettings();
+  const { runAction, errorMessage } = useAsyncAction();
   const assetChunks = useRecordChunks('asset');
   const areas = useRecords('area');
   const fix = useLiveFix();
@@ -103,11 +104,15 @@ function SizedMap({
     freezeCamera();
     if (!onPress) return openFeatureAt(position);
     const [marker] = findNearbyMarkers(markers, position, viewport);
-    onPress({ position, markerKey: marker?.key ?? null, metersPerDp: getMetersPerDp(viewport) });
+    onPress({ position, markerKey: marker?.key ?? null });
   }
 
   function centerOnUser(center: LatLng) {
     moveCamera({ center, zoom: Math.max(viewport.zoom, DETAIL_ZOOM) }, { resumesFollowing: true });
+  }
+
+  function toggleImagery() {
+    void runAction(() => updateSettings({ isImageryEnabled: !isImageryEnabled }));
   }
 
   function fitProject() {
@@ -118,20 +123,18 @@ function SizedMap({
     <>
       <BaseMap
         viewport={viewport}
-        features={composeFeatures(scene, fix, { ...overlay, markers })}
+        features={composeFeatures(scene, viewport, fix, { ...overlay, markers })}
         onCameraChange={moveCamera}
         onPress={handlePress}
       />
       {BaseMap === PlainMap && <ScaleBar camera={viewport} />}
       <MapControls
-        banner={banner}
+        banner={errorMessage ? <Notice tone="danger" message={errorMessage} /> : banner}
         isImageryShown={BaseMap !== PlainMap}
         onZoom={(zoomDelta) => moveCamera(zoomViewport(viewport, zoomDelta))}
         onFindUser={fix && (() => centerOnUser(fix))}
         onFitProject={projectCorners.length > 0 ? fitProject : null}
-        onToggleImagery={
-          ImageryMap && (() => updateSettings({ isImageryEnabled: !isImageryEnabled }))
-        }
+        onToggleImagery={ImageryMap && toggleImagery}
       />
       {overlappingAssets && (
         <AssetPickerDialog

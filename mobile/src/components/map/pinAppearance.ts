@@ -3,7 +3,7 @@ import type { AssetMarker, SymbolMarker } from '../../device/mapPort';
 
 // PlainMap draws pins from these values, and dev/generatePinImages.ts renders GoogleMap's from them.
 
-export const ASSET_PIN_DIAMETERS_DP = { small: 18, large: 30 } as const;
+export const ASSET_PIN_DIAMETERS_DP = { small: 16, large: 30 } as const;
 export const GLYPH_SIZE_RATIO = 0.62;
 export const UNSYNCED_DOT_RATIO = 0.45;
 

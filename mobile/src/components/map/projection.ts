@@ -91,6 +91,15 @@ export function doBoundsIntersect(a: BBox, b: BBox): boolean {
   return a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 }
 
+export function doBoundsContain(outer: BBox, inner: BBox): boolean {
+  return (
+    outer.minX <= inner.minX &&
+    inner.maxX <= outer.maxX &&
+    outer.minY <= inner.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
 export function getPointDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }

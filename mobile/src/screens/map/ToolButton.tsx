@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: 58,
     minHeight: 60,
     alignItems: 'center',
     justifyContent: 'center',
@@ -64,6 +65,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.primaryTint,
   },
-  primaryButton: { flexGrow: 2, flexShrink: 0, flexBasis: 96 },
+  primaryButton: { flexGrow: 2, flexShrink: 0, flexBasis: 92 },
   gradient: { position: 'absolute', inset: 0, borderRadius: radii.md },
 });

@@ -14,6 +14,9 @@ import { useCurrentFix } from '../../components/map/useCurrentFix';
 import { useSettings } from '../../store';
 import { useHeadingListener } from './useHeadingListener';
 
+/** Avoids an error for the "1" of "100 ft" while it is being typed. */
+const ERROR_DELAY_MS = 1000;
+
 export type CompassFault = Extract<TrueHeading, { ok: false }>['reason'];
 export type ThrowTool = ReturnType<typeof useThrowTool>;
 
@@ -26,7 +29,8 @@ export function useThrowTool(isActive: boolean, onPlace: (placement: Placement) 
   const { control, setValue, handleSubmit, reset } = useForm({
     defaultValues: { bearingDeg: '', distanceM: '' },
     resolver: zodResolver(schema),
-    mode: 'onTouched',
+    mode: 'onChange',
+    delayError: ERROR_DELAY_MS,
   });
   const values = useWatch({ control });
   const bearingDeg = schema.shape.bearingDeg.safeParse(values.bearingDeg).data ?? null;

@@ -1,6 +1,13 @@
 import { mapColors, type Fix } from '@swardline/core';
-import type { MapCircle, MapFeatures, MapMarker, SymbolMarker } from '../../../device/mapPort';
+import type {
+  MapCircle,
+  MapFeatures,
+  MapMarker,
+  MapViewport,
+  SymbolMarker,
+} from '../../../device/mapPort';
 import type { ProjectScene } from '../useProjectScene';
+import { omitCoveredLabels } from './labels';
 
 /** What a tool draws on top of the project. */
 export interface MapOverlay extends Partial<
@@ -11,6 +18,7 @@ export interface MapOverlay extends Partial<
 
 export function composeFeatures(
   scene: ProjectScene,
+  viewport: MapViewport,
   fix: Fix | null,
   { polygons = [], polylines = [], circles = [], markers = [] }: MapOverlay,
 ): MapFeatures {
@@ -29,7 +37,7 @@ export function composeFeatures(
     polygons: [...areaPolygons, ...polygons],
     circles: [...userCircles, ...circles],
     polylines,
-    labels: scene.labels,
+    labels: fix ? omitCoveredLabels(scene.labels, fix, viewport) : scene.labels,
     markers: [...scene.pins, ...scene.clusters, ...userMarkers, ...markers],
   };
 }

@@ -1,11 +1,12 @@
-import type { Area } from '@swardline/core';
+import type { Area, LatLng } from '@swardline/core';
 import RBush, { type BBox } from 'rbush';
 import type { MapLabel, MapViewport } from '../../../device/mapPort';
 import { DETAIL_ZOOM } from '../camera';
-import { ASSET_PIN_DIAMETERS_DP } from '../pinAppearance';
+import { ASSET_PIN_DIAMETERS_DP, SYMBOL_APPEARANCES } from '../pinAppearance';
 import {
   createCenteredBounds,
   createScreenProjection,
+  doBoundsContain,
   doBoundsIntersect,
   type Point,
   type ScreenProjection,
@@ -21,6 +22,8 @@ const MAX_TEXT_LENGTH = 24;
 const LABEL_HEIGHT_DP = 16;
 const LABEL_PADDING_DP = 8;
 const CLUSTER_DIAMETER_DP = 40;
+/** The top and bottom strips of the map, where the controls would cover a label. */
+const CONTROL_ROW_HEIGHT_DP = 52;
 
 /** Typical advances of Inter semibold at 12 dp: lowercase and punctuation, then all others. */
 const NARROW_CHARACTER_WIDTH_DP = 6.5;
@@ -86,7 +89,12 @@ export function layOutLabels(
   viewport: MapViewport,
 ): MapLabel[] {
   const projection = createScreenProjection(viewport);
-  const screenBounds = { minX: 0, minY: 0, maxX: viewport.width, maxY: viewport.height };
+  const screenBounds = {
+    minX: 0,
+    minY: CONTROL_ROW_HEIGHT_DP,
+    maxX: viewport.width,
+    maxY: viewport.height - CONTROL_ROW_HEIGHT_DP,
+  };
   const occupiedBounds = new RBush<BBox>().load(
     [...pins, ...clusters].map((marker) => {
       const diameter =
@@ -98,7 +106,7 @@ export function layOutLabels(
 
   function tryAddLabel(label: MapLabel): boolean {
     const bounds = getLabelBounds(label, projection.project(label.position));
-    const hasSpace = doBoundsIntersect(bounds, screenBounds) && !occupiedBounds.collides(bounds);
+    const hasSpace = doBoundsContain(screenBounds, bounds) && !occupiedBounds.collides(bounds);
     if (!hasSpace || labels.length >= MAX_LABEL_COUNT) return false;
     occupiedBounds.insert(bounds);
     labels.push(label);
@@ -117,4 +125,20 @@ export function layOutLabels(
     }
   }
   return labels;
+}
+
+/** Omits an area name under the user's marker, which moves too often to be part of the layout. */
+export function omitCoveredLabels(
+  labels: readonly MapLabel[],
+  userPosition: LatLng,
+  viewport: MapViewport,
+): MapLabel[] {
+  const { project } = createScreenProjection(viewport);
+  const { diameter } = SYMBOL_APPEARANCES.user;
+  const userBounds = createCenteredBounds(project(userPosition), diameter, diameter);
+  return labels.filter(
+    (label) =>
+      label.kind === 'asset' ||
+      !doBoundsIntersect(getLabelBounds(label, project(label.position)), userBounds),
+  );
 }
