@@ -7,7 +7,7 @@ interface Point {
 }
 
 const METERS_PER_DEGREE = 111_319.49;
-const METERS_PER_UNIT = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
+const METERS_PER_UNIT: Record<string, number> = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
 
 export function getMap(page: Page) {
   return page.getByRole('region', { name: 'Map', exact: true });
@@ -20,18 +20,20 @@ export function getMapMarker(page: Page, name: string | RegExp) {
 
 export async function getCenterPoint(locator: Locator): Promise<Point> {
   await expect(locator).toBeVisible();
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  return locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
 }
 
 /** Reads the scale bar. */
 export async function getMetersPerPixel(page: Page): Promise<number> {
   const { label, widthPx } = await getMapMarker(page, 'Map scale').evaluate((element) => ({
     label: element.textContent,
-    widthPx: Number.parseFloat(element.lastElementChild.style.width),
+    widthPx: element.lastElementChild?.getBoundingClientRect().width ?? NaN,
   }));
-  const [length, unit] = label.replace(',', '').split(' ');
-  return (Number(length) * METERS_PER_UNIT[unit]) / widthPx;
+  const [length, unit = ''] = label.replace(',', '').split(' ');
+  return (Number(length) * (METERS_PER_UNIT[unit] ?? NaN)) / widthPx;
 }
 
 /** Returns the page point of `position`, measured from the user's marker. Needs a GPS fix. */

@@ -14,18 +14,18 @@ import { ToolButton } from './ToolButton';
 import { usePlacementTools } from './usePlacementTools';
 
 export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'>) {
-  const { projectId, focusPosition } = route.params;
+  const { projectId, focusPosition, focusPositions } = route.params;
   const project = useProject();
   const tools = usePlacementTools(openAssetForm);
   const { activeTool } = tools;
 
   // Throw replaces the focus, and closing it must not return the map to an old one.
   useEffect(() => {
-    if (activeTool === 'throw') navigation.setParams({ focusPosition: undefined });
+    if (activeTool === 'throw') navigation.setParams({ focusPositions: undefined });
   }, [activeTool, navigation]);
 
   function openAssetForm(placement: Placement) {
-    if (placement.placeMethod === 'drop') navigation.setParams({ focusPosition: placement });
+    if (placement.placeMethod === 'drop') navigation.setParams({ focusPositions: [placement] });
     navigation.navigate('AssetForm', { projectId, placement });
   }
 
@@ -45,7 +45,11 @@ export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'
     <Screen title={project.name} subtitle={project.customerName}>
       <ProjectMapView
         banner={banner}
-        focus={focusPosition && { key: focusPosition, positions: [focusPosition] }}
+        focus={
+          focusPositions
+            ? { key: focusPositions, positions: focusPositions }
+            : focusPosition && { key: focusPosition, positions: [focusPosition] }
+        }
         onPress={activeTool === 'tap' ? tools.placeAtPress : undefined}
         {...tools.throwMapProps}
       />
