@@ -10,6 +10,8 @@ export interface Column<Row> {
   header: string;
   renderCell: (row: Row) => ReactNode;
   isNumeric?: boolean;
+  /** A CSS length. Columns without one share the remaining width. */
+  width?: string;
 }
 
 interface DataTableProps<Row> {
@@ -40,8 +42,13 @@ export function DataTable<Row>({
       <table aria-label={label} className={styles.table}>
         <thead>
           <tr>
-            {columns.map(({ header, isNumeric }) => (
-              <th key={header} scope="col" className={isNumeric ? styles.numeric : undefined}>
+            {columns.map(({ header, isNumeric, width }) => (
+              <th
+                key={header}
+                scope="col"
+                style={{ width }}
+                className={isNumeric ? styles.numeric : undefined}
+              >
                 {header}
               </th>
             ))}

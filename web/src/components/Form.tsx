@@ -21,6 +21,7 @@ export function Form<Values extends FieldValues, Output>({
   onCancel,
   children,
 }: FormProps<Values, Output>) {
+  const { isSubmitting } = form.formState;
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // A second submit event can arrive before React has disabled the button.
   const isSubmittingRef = useRef(false);
@@ -45,8 +46,10 @@ export function Form<Values extends FieldValues, Output>({
       <div className={styles.footer}>
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
         <div className={styles.actions}>
-          {onCancel && <Button variant="secondary" label="Cancel" onClick={onCancel} />}
-          <Button type="submit" label={submitLabel} isBusy={form.formState.isSubmitting} />
+          {onCancel && (
+            <Button variant="secondary" label="Cancel" disabled={isSubmitting} onClick={onCancel} />
+          )}
+          <Button type="submit" label={submitLabel} isBusy={isSubmitting} />
         </div>
       </div>
     </form>

@@ -14,9 +14,11 @@ export function FormDialog<Values extends FieldValues, Output>({
   ...formProps
 }: FormDialogProps<Values, Output>) {
   const confirm = useConfirm();
-  const { isDirty } = formProps.form.formState;
+  const { isDirty, isSubmitting } = formProps.form.formState;
 
   async function requestClose() {
+    // A request in flight cannot be recalled, so the dialog stays open to show its result.
+    if (isSubmitting) return;
     if (!isDirty || (await confirm(DISCARD_CONFIRMATION))) onClose();
   }
 

@@ -32,6 +32,10 @@
   width: 100%;
   max-width: 90rem;
   padding: var(--space-xl);
+
+  > h2:not(:first-child) {
+    margin-top: var(--space-md);
+  }
 }
 
 .fullSizeContent {

@@ -53,6 +53,15 @@
     font-weight: 600;
   }
 
+  p {
+    display: -webkit-box;
+    overflow: hidden;
+    line-height: 1.2;
+    white-space: normal;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+  }
+
   tbody tr {
     cursor: pointer;
 

@@ -9,8 +9,6 @@ const ROW_HEIGHT_PX = 48;
 
 export interface SortableColumn<Row> extends Column<Row> {
   getSortValue: (row: Row) => SortValue;
-  /** A CSS length. Columns without one share the remaining width. */
-  width?: string;
   /** Hidden on a narrow screen. */
   isSecondary?: boolean;
 }

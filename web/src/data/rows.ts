@@ -1,19 +1,14 @@
+import { matchesQuery } from '@swardline/core';
+
 export type SortValue = string | number | null | undefined;
 export type SortDirection = 'ascending' | 'descending';
 
 const PADDED_DIGIT_COUNT = 16;
 
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase();
-}
-
 /** Comparing precomputed keys is several times faster than a numeric Intl.Collator. */
 function createSortKey(value: string | number): string | number {
   if (typeof value === 'number') return value;
-  return foldText(value).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
+  return value.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }
 
 /** Sorts in natural order ("T-9" before "T-10"). Blank values come last in both directions. */
@@ -37,16 +32,11 @@ export function sortRows<Row>(
   return entries.map((entry) => entry.row).concat(blankRows);
 }
 
-/** Keeps the rows whose texts contain every word of `searchText`, ignoring case and accents. */
 export function filterRows<Row>(
   rows: readonly Row[],
   searchText: string,
   getTexts: (row: Row) => string[],
 ): readonly Row[] {
-  const words = foldText(searchText).match(/\S+/g);
-  if (!words) return rows;
-  return rows.filter((row) => {
-    const text = foldText(getTexts(row).join(' '));
-    return words.every((word) => text.includes(word));
-  });
+  if (searchText === '') return rows;
+  return rows.filter((row) => matchesQuery(getTexts(row).join(' '), searchText));
 }

@@ -1,5 +1,6 @@
 import {
   ASSET_ATTRIBUTES,
+  ASSET_TYPES,
   CONDITION_TONES,
   formatArea,
   formatAttribute,
@@ -28,7 +29,7 @@ function createRatingColumn(
   const ratings = Object.keys(tones);
   return {
     header: definition.label,
-    width: '6rem',
+    width: '5.75rem',
     isSecondary: key === 'risk',
     getSortValue: ({ attributes }) => attributes[key] && ratings.indexOf(attributes[key]),
     renderCell({ attributes }) {
@@ -42,9 +43,9 @@ function createRatingColumn(
 export function createAssetColumns(unitSystem: UnitSystem): SortableColumn<Asset>[] {
   return [
     {
-      header: 'Label',
+      header: 'Asset',
       width: '7.75rem',
-      getSortValue: (asset) => asset.label,
+      getSortValue: (asset) => `${ASSET_TYPES.indexOf(asset.type)} ${asset.label}`,
       renderCell: (asset) => (
         <>
           <AssetPin type={asset.type} size={24} />
@@ -52,7 +53,11 @@ export function createAssetColumns(unitSystem: UnitSystem): SortableColumn<Asset
         </>
       ),
     },
-    { header: 'Species or type', getSortValue: getAssetSummary, renderCell: getAssetSummary },
+    {
+      header: 'Species or type',
+      getSortValue: getAssetSummary,
+      renderCell: (asset) => <p>{getAssetSummary(asset)}</p>,
+    },
     {
       header: 'DBH',
       width: '4.75rem',

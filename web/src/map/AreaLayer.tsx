@@ -7,9 +7,9 @@ import { createAreaStyle } from './featureStyles';
 import { Z_INDEXES } from './MapProvider';
 import { useVectorSource } from './useVectorSource';
 
-export function createAreaFeature(area: Area, isSelected: boolean): Feature {
+function createAreaFeature(area: Area): Feature {
   const feature = new Feature({ geometry: new Polygon([convertToRing(area.vertices)]), area });
-  feature.setStyle(createAreaStyle(area.colorHex, area.name, isSelected));
+  feature.setStyle(createAreaStyle(area.colorHex, area.name));
   return feature;
 }
 
@@ -23,7 +23,7 @@ export function AreaLayer({ areas, hiddenId }: { areas: readonly Area[]; hiddenI
 
   useEffect(() => {
     const visibleAreas = areas.filter((area) => area.id !== hiddenId);
-    source.addFeatures(visibleAreas.map((area) => createAreaFeature(area, false)));
+    source.addFeatures(visibleAreas.map(createAreaFeature));
     return () => source.clear(true);
   }, [source, areas, hiddenId]);
 

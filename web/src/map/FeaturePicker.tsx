@@ -18,6 +18,7 @@ import { fitPositions, getZoom, MAX_ZOOM } from './viewport';
 /** Zooming cannot separate pins that are closer together than this. */
 const COINCIDENT_DISTANCE_M = 0.5;
 const MAX_ZOOM_STEP = 3;
+const HIT_TOLERANCE_PX = 4;
 
 export interface Selection {
   kind: 'asset' | 'area';
@@ -46,9 +47,11 @@ export function FeaturePicker({ onSelect }: { onSelect: (selection: Selection) =
   }
 
   useMapClick((coordinate) => {
-    const [feature] = map.getFeaturesAtPixel(map.getPixelFromCoordinate(coordinate), {
-      hitTolerance: 4,
-    });
+    const feature = map
+      .getFeaturesAtPixel(map.getPixelFromCoordinate(coordinate), {
+        hitTolerance: HIT_TOLERANCE_PX,
+      })
+      .find((candidate) => candidate.get('assets') ?? candidate.get('area'));
     const area: Area | undefined = feature?.get('area');
     if (area) onSelect({ kind: 'area', id: area.id });
     else openCluster(feature?.get('assets') ?? []);

@@ -13,8 +13,8 @@ function createMap(): OlMap {
   return new OlMap({
     view: new View({ center: [0, 0], zoom: 2, maxZoom: MAX_ZOOM, enableRotation: false }),
     controls: [new Attribution({ collapsible: false })],
-    // The map's own defaults ignore dragging and the wheel until it has the keyboard focus.
-    interactions: createDefaultInteractions(),
+    // Two vertices placed in quick succession would count as a double click.
+    interactions: createDefaultInteractions({ doubleClickZoom: false }),
   });
 }
 
@@ -28,7 +28,7 @@ export function useMap(): OlMap {
   return useRequiredContext(MapContext, 'MapProvider');
 }
 
-export const Z_INDEXES = { grid: 0, imagery: 1, selectedArea: 2, areas: 3, assets: 4, editing: 5 };
+export const Z_INDEXES = { grid: 0, imagery: 1, areas: 2, selectedArea: 3, assets: 4, editing: 5 };
 
 /** Creates a layer once, and keeps it on the map while the component is mounted. */
 export function useLayer<Layer extends BaseLayer>(createLayer: () => Layer): Layer {

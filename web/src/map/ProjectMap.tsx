@@ -15,7 +15,7 @@ import { fitPositions } from './viewport';
 interface ProjectMapProps {
   assets: readonly Asset[];
   areas: readonly Area[];
-  /** The record that a panel draws itself, highlighted or in its edited state. */
+  /** The record that is being edited, which its form draws instead. */
   hiddenId?: string;
   extraControls?: ReactNode;
   /** Shown over the top of the map. */

@@ -55,12 +55,18 @@ export function createClusterStyle(assetCount: number): Style {
   });
 }
 
-export function createAreaStyle(colorHex: string, name: string, isSelected: boolean): Style {
+export function createAreaStyle(colorHex: string, name = ''): Style {
   return new Style({
     fill: new Fill({ color: applyOpacity(colorHex, AREA_FILL_OPACITY) }),
-    stroke: new Stroke(
-      isSelected ? { color: mapColors.selection, width: 3 } : { color: colorHex, width: 1.5 },
-    ),
+    stroke: new Stroke({ color: colorHex, width: 1.5 }),
     text: createLabelText(name),
   });
+}
+
+/** The pale casing keeps the outline visible on imagery and over other areas. */
+export function createOutlineStyles(color: string): Style[] {
+  return [
+    new Style({ stroke: new Stroke({ color: mapColors.pinOutline, width: 6 }) }),
+    new Style({ stroke: new Stroke({ color, width: 3 }) }),
+  ];
 }

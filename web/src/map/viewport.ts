@@ -6,8 +6,9 @@ import { convertToCoordinate } from './coordinates';
 export const MAX_ZOOM = 23;
 /** Close enough to tell neighboring trees apart. */
 export const SITE_ZOOM = 19;
-const MIN_SITE_ZOOM = 16;
-const PADDING_PX = 40;
+const MIN_SITE_ZOOM = 17.5;
+/** Top, right, bottom and left. The sides clear the map's buttons. */
+const FIT_PADDING_PX = [24, 64, 24, 64];
 
 export function getZoom(map: OlMap): number {
   return map.getView().getZoom() ?? 0;
@@ -15,8 +16,8 @@ export function getZoom(map: OlMap): number {
 
 export function fitPositions(map: OlMap, positions: readonly LatLng[], maxZoom = SITE_ZOOM): void {
   if (positions.length === 0) return;
-  const padding = [PADDING_PX, PADDING_PX, PADDING_PX, PADDING_PX];
-  map.getView().fit(boundingExtent(positions.map(convertToCoordinate)), { padding, maxZoom });
+  const extent = boundingExtent(positions.map(convertToCoordinate));
+  map.getView().fit(extent, { padding: FIT_PADDING_PX, maxZoom });
 }
 
 /** Fits `positions`, unless they are already in view at the scale of a site. */

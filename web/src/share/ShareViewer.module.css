@@ -38,6 +38,9 @@
   }
 
   .heading h1 {
-    font-size: var(--font-body);
+    max-height: 2lh;
+    font-size: var(--font-label);
+    line-height: 1.25;
+    white-space: normal;
   }
 }

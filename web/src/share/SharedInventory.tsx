@@ -30,7 +30,7 @@ export function SharedInventory({ assets, areas, isComplete }: SharedProject) {
           />
         }
         panel={selection && renderPanel(selection)}
-        map={<ProjectMap assets={assets} areas={areas} hiddenId={selection?.id} />}
+        map={<ProjectMap assets={assets} areas={areas} />}
       />
       <FeaturePicker onSelect={setSelection} />
     </MapProvider>

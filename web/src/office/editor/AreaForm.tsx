@@ -9,7 +9,6 @@ import {
   getShapeVertices,
   LANDSCAPE_TYPE_OPTIONS,
   measureArea,
-  SHAPE_ERROR_MESSAGES,
   type Area,
   type AreaFormValues,
   type LandscapeType,
@@ -18,7 +17,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { TextField } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { UserFacingError } from '../../getErrorMessage';
 import { useMap } from '../../map/MapProvider';
 import { revealPositions } from '../../map/viewport';
 import { useRecords } from '../records/RecordsLayout';
@@ -43,7 +41,7 @@ export function AreaForm({ area }: { area?: Area }) {
       colorHex: initialValues.colorHex,
     },
   });
-  const { errors, isDirty } = form.formState;
+  const { errors, isDirty, isSubmitted } = form.formState;
   const [landscapeType, colorHex] = useWatch({
     control: form.control,
     name: ['landscapeType', 'colorHex'],
@@ -64,7 +62,7 @@ export function AreaForm({ area }: { area?: Area }) {
   }
 
   async function saveArea(values: AreaFormValues) {
-    if (!measurement.ok) throw new UserFacingError(SHAPE_ERROR_MESSAGES[measurement.reason]);
+    if (!measurement.ok) return null;
     return editor.saveFields({ ...values, ...createAreaGeometry(shape.vertices, measurement) });
   }
 
@@ -81,6 +79,7 @@ export function AreaForm({ area }: { area?: Area }) {
         measurement={measurement}
         colorHex={colorHex}
         isDrawing={!area}
+        isSubmitted={isSubmitted}
         onChange={setShape}
       />
       <TextField label="Name" error={errors.name?.message} {...form.register('name')} />

@@ -15,7 +15,7 @@ interface FormPanelProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   editor: { baseRecord?: { id: string }; isOutdated: boolean };
   isDirty: boolean;
-  /** Resolves to the saved record, or to null if the user chose to keep editing. */
+  /** Resolves to the saved record, or to null to keep the form open. */
   onSave: (output: Output) => Promise<{ id: string } | null>;
   children: ReactNode;
 }
@@ -39,7 +39,7 @@ export function FormPanel<Values extends FieldValues, Output>({
     const savedRecord = await onSave(output);
     if (!savedRecord) return;
     showToast(`${RECORD_KIND_LABELS[kind]} saved`);
-    await showRecord({ kind, id: savedRecord.id });
+    await showRecord({ kind, id: savedRecord.id }, { replace: true });
   }
 
   function closeForm() {

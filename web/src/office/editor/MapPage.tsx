@@ -84,7 +84,7 @@ export function MapPage() {
           map={
             <ProjectMap
               {...inventory}
-              hiddenId={id}
+              hiddenId={isEditing ? id : undefined}
               extraControls={goToButton}
               banner={emptyBanner}
             />

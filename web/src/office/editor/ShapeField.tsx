@@ -35,10 +35,19 @@ interface ShapeFieldProps {
   colorHex: string;
   /** Whether a click on the open map appends a vertex. */
   isDrawing: boolean;
+  /** Too few vertices is an error only after an attempt to save. */
+  isSubmitted: boolean;
   onChange: (shape: ShapeEditor) => void;
 }
 
-export function ShapeField({ shape, measurement, colorHex, isDrawing, onChange }: ShapeFieldProps) {
+export function ShapeField({
+  shape,
+  measurement,
+  colorHex,
+  isDrawing,
+  isSubmitted,
+  onChange,
+}: ShapeFieldProps) {
   const map = useMap();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const canAppend = isDrawing || shape.vertices.length < MIN_VERTEX_COUNT;
@@ -93,7 +102,7 @@ export function ShapeField({ shape, measurement, colorHex, isDrawing, onChange }
         )}
       </Row>
       {measurement.ok && <AreaFigures size={measurement} />}
-      {!measurement.ok && measurement.reason !== 'too_few_vertices' && (
+      {!measurement.ok && (isSubmitted || measurement.reason !== 'too_few_vertices') && (
         <Notice tone="danger" message={SHAPE_ERROR_MESSAGES[measurement.reason]} />
       )}
       {isAtVertexLimit(shape) && <Notice tone="warning" message={VERTEX_LIMIT_MESSAGE} />}

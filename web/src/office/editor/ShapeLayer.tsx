@@ -14,7 +14,7 @@ import Modify from 'ol/interaction/Modify';
 import { Circle, Fill, Stroke, Style } from 'ol/style';
 import { useEffect, useEffectEvent } from 'react';
 import { convertToPosition, convertToRing } from '../../map/coordinates';
-import { createAreaStyle } from '../../map/featureStyles';
+import { createAreaStyle, createOutlineStyles } from '../../map/featureStyles';
 import { useMap, Z_INDEXES } from '../../map/MapProvider';
 import { useVectorSource } from '../../map/useVectorSource';
 
@@ -48,7 +48,8 @@ function createShapeStyles(
   const crossingIndexes =
     !measurement.ok && measurement.reason === 'edges_cross' ? measurement.edgeIndexes : [];
   return [
-    createAreaStyle(colorHex, '', false),
+    createAreaStyle(colorHex),
+    ...createOutlineStyles(colorHex),
     new Style({
       geometry: new MultiLineString(crossingIndexes.map((index) => ring.slice(index, index + 2))),
       stroke: new Stroke({ color: mapColors.invalidEdge, width: 4 }),

@@ -1,4 +1,4 @@
-import { useNavigate } from 'react-router';
+import { useNavigate, type NavigateOptions } from 'react-router';
 import type { Selection } from '../../map/FeaturePicker';
 import { useProject } from '../projects/ProjectLayout';
 
@@ -10,7 +10,8 @@ export function useMapNavigation() {
   const mapPath = `/projects/${useProject().id}/map`;
   return {
     showTables: () => navigate(mapPath),
-    showRecord: ({ kind, id }: Selection) => navigate(`${mapPath}/${kind}s/${id}`),
+    showRecord: ({ kind, id }: Selection, options?: NavigateOptions) =>
+      navigate(`${mapPath}/${kind}s/${id}`, options),
     editRecord: ({ kind, id }: Selection) => navigate(`${mapPath}/${kind}s/${id}/edit`),
     addRecord: (kind: Selection['kind']) => navigate(`${mapPath}/${kind}s/${NEW_RECORD_ID}`),
   };

@@ -19,7 +19,7 @@ const EXPORT_FORMATS = {
     extension: 'xlsx',
     rows: [
       { label: 'Sheets', value: 'Trees, other assets, areas, readings and maintenance' },
-      { label: 'Units', value: 'Metric, named in each column heading' },
+      { label: 'Units', value: 'Metric and imperial, side by side' },
     ],
   },
   shapefile: {
@@ -29,7 +29,7 @@ const EXPORT_FORMATS = {
     extension: 'zip',
     rows: [
       { label: 'Layers', value: 'Trees, other assets and areas, in WGS 84' },
-      { label: 'Units', value: 'Metric. A text file in the zip explains each field.' },
+      { label: 'Units', value: 'Metric and imperial. A text file in the zip explains each field.' },
     ],
   },
 };

@@ -12,9 +12,13 @@ const STATUS_PILLS = {
 } as const;
 
 const COLUMNS: Column<FirmUser>[] = [
-  { header: 'Name', renderCell: (user) => <UserIdentity user={user} /> },
-  { header: 'Role', renderCell: (user) => ROLE_LABELS[user.role] },
-  { header: 'Status', renderCell: (user) => <StatusPill {...STATUS_PILLS[user.status]} /> },
+  { header: 'Name', width: '35%', renderCell: (user) => <UserIdentity user={user} /> },
+  { header: 'Role', width: '17%', renderCell: (user) => ROLE_LABELS[user.role] },
+  {
+    header: 'Status',
+    width: '17%',
+    renderCell: (user) => <StatusPill {...STATUS_PILLS[user.status]} />,
+  },
 ];
 
 interface UserTableProps {
