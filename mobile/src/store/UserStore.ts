@@ -10,19 +10,10 @@ import { guardStorage } from './storage/guardStorage';
 import { getStateKey, getValueKeyPrefix } from './storage/storageFormat';
 import { ValueStore } from './storage/ValueStore';
 
-export type StorePorts = Pick<
-  Ports,
-  | 'api'
-  | 'appState'
-  | 'backgroundLocation'
-  | 'clock'
-  | 'files'
-  | 'ids'
-  | 'network'
-  | 'opener'
-  | 'secrets'
-  | 'storage'
->;
+export interface StorePorts extends Pick<Ports, 'api' | 'appState' | 'clock' | 'files' | 'ids' | 'network' | 'secrets' | 'storage'> {
+backgroundLocation: Pick<Ports['backgroundLocation'], 'stopTracking'>;
+opener: Pick<Ports['opener'], 'shareFile'>;
+}
 
 interface UserStoreOptions {
   userId: string;

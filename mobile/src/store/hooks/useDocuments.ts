@@ -1,5 +1,6 @@
 import type { ProjectDocument } from '@swardline/core';
 import { useEffect, useRef, useState } from 'react';
+import { usePorts } from '../../device/PortsContext';
 import { DOCUMENTS_VALUE, downloadDocument, getDocumentPath } from '../../sync/documents';
 import { getErrorMessage, rethrowWithMessage } from '../UserFacingError';
 import { useLocalValue } from './useLocalValue';
@@ -13,7 +14,7 @@ export function useDocuments(): readonly ProjectDocument[] | null {
 /** `downloadFraction` runs from 0 to 1, and is null when no download is running. */
 export function useDocumentFile(document: ProjectDocument) {
   const project = useProjectStore();
-  const { files, opener } = project.userStore.ports;
+  const { files, opener } = usePorts();
   const path = getDocumentPath(project, document);
   const [isCached, setIsCached] = useState(false);
   const [downloadFraction, setDownloadFraction] = useState<number | null>(null);

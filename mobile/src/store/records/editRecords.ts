@@ -31,11 +31,12 @@ async function writeEdit<Kind extends RecordKind>(
   const { userStore, projectId } = project;
   await project.updateEntries(kind, (): RecordEntry<Kind>[] => {
     const current = project.getEntry(kind, fields.id);
+    const editedVersion = current?.record ?? openedVersion;
     const { data: record, error } = RECORD_SCHEMAS[kind].safeParse({
       ...fields,
       projectId,
-      updatedAt: createEditStamp(userStore.getNowMs(), current?.record.updatedAt ?? null),
-      createdBy: current?.record.createdBy ?? userStore.userId,
+      updatedAt: createEditStamp(userStore.getNowMs(), editedVersion?.updatedAt ?? null),
+      createdBy: editedVersion?.createdBy ?? userStore.userId,
     });
     if (error) throw new UserFacingError(`Could not save. ${formatValidationError(error)}`);
     if (current && !current.failureReason && hasSameContent(record, current.record)) return [];

@@ -12,7 +12,7 @@ export function getBaseUpdatedAt<Kind extends RecordKind>(
   current: RecordEntry<Kind> | undefined,
   openedVersion: SyncRecord | null,
 ): string | null {
-  if (!current || !openedVersion) return null;
+  if (!current || !openedVersion) return openedVersion?.updatedAt ?? null;
   const currentBase = current.edit ? current.edit.baseUpdatedAt : current.record.updatedAt;
   if (currentBase === null) return null;
   if (current.edit && openedVersion.updatedAt >= currentBase) return currentBase;
