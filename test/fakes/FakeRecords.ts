@@ -40,7 +40,10 @@ export class FakeRecords {
     return { results: plan.results, serverTime };
   }
 
-  pullChanges(projectIds: Set<string>, { since, limit = Infinity, includeTotal }: PullQuery): PullResponse {
+  pullChanges(
+    projectIds: Set<string>,
+    { since, limit = Infinity, includeTotal }: PullQuery,
+  ): PullResponse {
     const sinceUs = parseCursor(since);
     const versions = [...this.versions.values()]
       .filter(({ record, syncTimeUs }) => syncTimeUs > sinceUs && projectIds.has(record.projectId))

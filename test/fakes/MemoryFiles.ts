@@ -35,7 +35,13 @@ export class MemoryFiles implements FilesPort {
     return new File([new Uint8Array(content)], 'photo.jpg', { type: 'image/jpeg' });
   }
 
-  async downloadFile({ url, headers, path, signal, onProgress }: Parameters<FilesPort['downloadFile']>[0]) {
+  async downloadFile({
+    url,
+    headers,
+    path,
+    signal,
+    onProgress,
+  }: Parameters<FilesPort['downloadFile']>[0]) {
     const { data } = await axios.get<Buffer>(url, { headers, signal, responseType: 'arraybuffer' });
     onProgress?.(data.length);
     this.contents.set(path, data);
@@ -47,7 +53,8 @@ export class MemoryFiles implements FilesPort {
 
   async deletePath(path: string) {
     for (const storedPath of this.contents.keys()) {
-      if (storedPath === path || storedPath.startsWith(`${path}/`)) this.contents.delete(storedPath);
+      if (storedPath === path || storedPath.startsWith(`${path}/`))
+        this.contents.delete(storedPath);
     }
   }
 }

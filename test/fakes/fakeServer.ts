@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { projectSchema, pullQuerySchema, type Project, type Role, type User } from '@swardline/core';
+import {
+  projectSchema,
+  pullQuerySchema,
+  type Project,
+  type Role,
+  type User,
+} from '@swardline/core';
 import { FakeMedia } from './FakeMedia';
 import { FakeRecords } from './FakeRecords';
 import {
@@ -98,17 +104,25 @@ export async function startFakeServer() {
       case 'GET /me':
         return createJsonResponse(user);
       case 'GET /projects':
-        return createJsonResponse({ projects: projects.filter((project) => projectIds.has(project.id)) });
+        return createJsonResponse({
+          projects: projects.filter((project) => projectIds.has(project.id)),
+        });
       case 'POST /sync/push':
-        return createJsonResponse(records.pushChanges(user, projectIds, JSON.parse(request.body.toString())));
+        return createJsonResponse(
+          records.pushChanges(user, projectIds, JSON.parse(request.body.toString())),
+        );
       case 'GET /sync/pull':
         return handlePull(request, projectIds);
       case 'GET /projects/:id/sync-log':
-        return createJsonResponse({ entries: records.logEntries.filter(({ loser }) => loser.projectId === id) });
+        return createJsonResponse({
+          entries: records.logEntries.filter(({ loser }) => loser.projectId === id),
+        });
       case 'POST /photos':
         return media.savePhoto(request, user.id, projectIds);
       case 'GET /documents':
-        return createJsonResponse({ documents: media.documents.filter(({ projectId }) => projectIds.has(projectId)) });
+        return createJsonResponse({
+          documents: media.documents.filter(({ projectId }) => projectIds.has(projectId)),
+        });
       case 'GET /photos/:id/file':
       case 'GET /documents/:id/file':
         return media.getFileResponse(id);

@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { measureArea } from '@swardline/core';
 
 export function createTreeInput(overrides = {}) {
-  return { id: randomUUID(), type: 'tree', label: 'T-0001', lat: 33.6846, lng: -117.8265, placeMethod: 'tap', ...overrides };
+  return {
+    id: randomUUID(),
+    type: 'tree',
+    label: 'T-0001',
+    lat: 33.6846,
+    lng: -117.8265,
+    placeMethod: 'tap',
+    ...overrides,
+  };
 }
 
 /** The vertices lie on an ellipse about 200 m across. */
@@ -12,7 +20,16 @@ export function createAreaInput(vertexCount = 4) {
     lng: -117.8265 + 0.001 * Math.cos((2 * Math.PI * index) / vertexCount),
   }));
   const { areaM2, perimeterM } = measureArea(vertices);
-  return { id: randomUUID(), name: 'North lawn', landscapeType: 'turf', colorHex: '#00AA00', method: 'tap', vertices, areaM2, perimeterM };
+  return {
+    id: randomUUID(),
+    name: 'North lawn',
+    landscapeType: 'turf',
+    colorHex: '#00AA00',
+    method: 'tap',
+    vertices,
+    areaM2,
+    perimeterM,
+  };
 }
 
 export function createMeterInput(assetId = null) {

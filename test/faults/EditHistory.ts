@@ -1,7 +1,13 @@
 import type { RecordKind, SyncLogEntry, SyncRecord, TaggedRecord } from '@swardline/core';
 
 /** The field in which each edit stores a unique number. A photo has no editable field. */
-const MARKER_FIELDS = { asset: 'notes', area: 'name', meter: 'label', reading: 'value', maintenance: 'notes' };
+const MARKER_FIELDS = {
+  asset: 'notes',
+  area: 'name',
+  meter: 'label',
+  reading: 'value',
+  maintenance: 'notes',
+};
 
 export interface Writer {
   userId: string;
@@ -27,7 +33,10 @@ interface Edit extends EditInput {
 
 /** Identifies a version by its content, so the check does not depend on stamps or edit ids. */
 function getVersionKey(kind: RecordKind, record: SyncRecord | undefined): string | undefined {
-  return record && `${kind} ${record.id} #${record[MARKER_FIELDS[kind]] ?? 0} deleted=${record.deleted ?? false}`;
+  return (
+    record &&
+    `${kind} ${record.id} #${record[MARKER_FIELDS[kind]] ?? 0} deleted=${record.deleted ?? false}`
+  );
 }
 
 /** Records every attempted edit independently of the code under test, and checks the outcome. */
@@ -64,12 +73,17 @@ export class EditHistory {
         if (isOwnEdit) keptKeys.add(localKey);
       }
     }
-    return this.edits.filter(({ key, isSaved }) => isSaved && !keptKeys.has(key)).map(({ key }) => key);
+    return this.edits
+      .filter(({ key, isSaved }) => isSaved && !keptKeys.has(key))
+      .map(({ key }) => key);
   }
 
   /** Returns the log entries in which one version was made from the other, or that are repeats. */
   findFalseConflicts(log: SyncLogEntry[]): string[] {
-    const pairs = log.map(({ kind, loser, winner }) => [getVersionKey(kind, loser), getVersionKey(kind, winner)]);
+    const pairs = log.map(({ kind, loser, winner }) => [
+      getVersionKey(kind, loser),
+      getVersionKey(kind, winner),
+    ]);
     return pairs
       .filter(([loserKey, winnerKey]) => {
         const lossCount = pairs.filter(([key]) => key === loserKey).length;
@@ -98,6 +112,9 @@ export class EditHistory {
     // Two phones can delete the same version. Seeing one of those tombstones is not seeing both.
     if (key === ancestorKey) return this.getEdits(key).length === 1;
     const [edit] = this.getEdits(key);
-    return edit !== undefined && this.isDerivedFrom(getVersionKey(edit.kind, edit.openedVersion), ancestorKey);
+    return (
+      edit !== undefined &&
+      this.isDerivedFrom(getVersionKey(edit.kind, edit.openedVersion), ancestorKey)
+    );
   }
 }

@@ -4,7 +4,13 @@ import { deleteRecord, saveRecord } from '@swardline/mobile/src/store/records/ed
 import type { Random } from '../../dev/random';
 import { createJpeg } from '../fakes/createJpeg';
 import type { FakePhone } from '../fakes/FakePhone';
-import { createAreaInput, createMaintenanceInput, createMeterInput, createReadingInput, createTreeInput } from '../fakes/recordInputs';
+import {
+  createAreaInput,
+  createMaintenanceInput,
+  createMeterInput,
+  createReadingInput,
+  createTreeInput,
+} from '../fakes/recordInputs';
 import type { EditHistory } from './EditHistory';
 
 const JPEG = await createJpeg();
@@ -54,7 +60,9 @@ export class SimulatedUser {
     if (!entry || entry.record.deleted) return;
     const { kind, record } = entry;
     await this.trackEdit(kind, { ...record, deleted: true }, record, () =>
-      kind === 'photo' ? deletePhoto(this.project, record) : deleteRecord(this.project, kind, record),
+      kind === 'photo'
+        ? deletePhoto(this.project, record)
+        : deleteRecord(this.project, kind, record),
     );
   }
 

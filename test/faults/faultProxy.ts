@@ -5,7 +5,13 @@ import type { Random } from '../../dev/random';
 import { FAULTS, startInterceptableServer } from '../fakes/interceptableServer';
 
 const FAULT_PROBABILITY = 0.12;
-const INJECTED_FAULTS = ['lostRequest', 'lostResponse', 'lostResponse', 'serverError', 'captivePortal'];
+const INJECTED_FAULTS = [
+  'lostRequest',
+  'lostResponse',
+  'lostResponse',
+  'serverError',
+  'captivePortal',
+];
 
 /** Forwards each request to a random one of `serverUrls`, and fails some until told to stop. */
 export async function startFaultProxy(serverUrls: string[], random: Random) {
@@ -21,7 +27,9 @@ export async function startFaultProxy(serverUrls: string[], random: Random) {
     disableFaults: () => proxy.setInterceptor(FAULTS.none),
     enableFaults: () =>
       proxy.setInterceptor((request, forwardRequest) => {
-        const name = random.nextBoolean(FAULT_PROBABILITY) ? random.pickItem(INJECTED_FAULTS) : 'none';
+        const name = random.nextBoolean(FAULT_PROBABILITY)
+          ? random.pickItem(INJECTED_FAULTS)
+          : 'none';
         return FAULTS[name](request, forwardRequest);
       }),
   };

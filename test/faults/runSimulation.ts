@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createEditStamp } from '@swardline/core';
 import type { Database } from '@swardline/server/db/database';
 import { createRandom } from '../../dev/random';
-import { createTestFirm, TEST_PROJECT, type TestAccount } from '../support/testFirm';
+import { createSimulatedFirm } from './createSimulatedFirm';
 import { EditHistory } from './EditHistory';
 import { startFaultProxy } from './faultProxy';
 import { SimulatedPhone } from './SimulatedPhone';
@@ -12,7 +12,7 @@ const REMOVE_MEMBER_PROBABILITY = 0.05;
 const ADD_MEMBER_PROBABILITY = 0.3;
 
 /** The server rejects a field worker's edit of a deleted meter until a manager restores it. */
-async function restoreDeletedMeters({ api, user }: TestAccount, history: EditHistory) {
+async function restoreDeletedMeters({ api, user }, history: EditHistory) {
   for (const { kind, record: tombstone } of (await api.pullChanges()).changes) {
     if (kind !== 'meter' || !tombstone.deleted) continue;
     const updatedAt = createEditStamp(Date.now(), tombstone.updatedAt);
@@ -38,9 +38,8 @@ async function syncAllCopies(phones: SimulatedPhone[]) {
 export async function runSimulation(seed: number, db: Database, serverUrls: string[]) {
   const random = createRandom(seed);
   const forkRandom = () => createRandom(random.nextInt(0, 2 ** 31));
-  const { manager: office, project, addUser } = await createTestFirm({ db, url: serverUrls[0] });
-  const projectIds = [project.id, (await office.api.createProject(TEST_PROJECT)).id];
-  const accounts = await Promise.all(['manager', 'field', 'field'].map((role) => addUser({ role, projectIds })));
+  const { office, accounts, projectIds } = await createSimulatedFirm(db, serverUrls[0]);
+  const [projectId] = projectIds;
   const history = new EditHistory();
   const proxy = await startFaultProxy(serverUrls, forkRandom());
   const environment = { db, baseUrl: proxy.url, accounts, projectIds, history };
@@ -53,15 +52,15 @@ export async function runSimulation(seed: number, db: Database, serverUrls: stri
       await Promise.all(phones.map((phone) => phone.runRandomStep()));
       const { user } = random.pickItem(accounts);
       if (random.nextBoolean(REMOVE_MEMBER_PROBABILITY)) {
-        await office.api.removeMember(project.id, user.id);
+        await office.api.removeMember(projectId, user.id);
       } else if (random.nextBoolean(ADD_MEMBER_PROBABILITY)) {
-        await office.api.addMember(project.id, user.id);
+        await office.api.addMember(projectId, user.id);
       }
     }
 
     proxy.disableFaults();
     await Promise.all(phones.map((phone) => phone.stopApp()));
-    for (const { user } of accounts) await office.api.addMember(project.id, user.id);
+    for (const { user } of accounts) await office.api.addMember(projectId, user.id);
     let copies = await syncAllCopies(phones);
     if (copies.flat().some((entry) => entry.failureReason)) {
       await restoreDeletedMeters(office, history);

@@ -18,6 +18,8 @@ function indexRecords(entries) {
 
 beforeAll(async () => {
   storage = await createTestStorage();
+  // Every app launch downloads this table, which has no part in syncing records.
+  await storage.db.deleteFrom('species').execute();
   servers = await Promise.all([startServerProcess(storage), startServerProcess(storage)]);
 });
 
@@ -27,18 +29,25 @@ afterAll(async () => {
   console.info(`${SEED_COUNT} seeds:`, totals);
 });
 
-test.concurrent.for(SEEDS)('no saved edit is lost under the faults of seed %i', async (seed, { expect }) => {
-  const serverUrls = servers.map(({ url }) => url);
-  const { history, copies, serverRecords, log } = await runSimulation(seed, storage.db, serverUrls);
-  totals.savedEditCount += history.edits.filter(({ isSaved }) => isSaved).length;
-  totals.logEntryCount += log.length;
+test.concurrent.for(SEEDS)(
+  'no saved edit is lost under the faults of seed %i',
+  async (seed, { expect }) => {
+    const serverUrls = servers.map(({ url }) => url);
+    const { history, copies, serverRecords, log } = await runSimulation(
+      seed,
+      storage.db,
+      serverUrls,
+    );
+    totals.savedEditCount += history.edits.filter(({ isSaved }) => isSaved).length;
+    totals.logEntryCount += log.length;
 
-  for (const entries of copies) {
-    expect(entries.filter(isUnsent)).toEqual([]);
-    expect(indexRecords(entries)).toEqual(indexRecords(serverRecords));
-    expect(entries).toHaveLength(serverRecords.length);
-  }
-  expect(history.findLostEdits(serverRecords, log)).toEqual([]);
-  expect(history.findFalseConflicts(log)).toEqual([]);
-  expect(history.findMisattributedRecords(serverRecords)).toEqual([]);
-});
+    for (const entries of copies) {
+      expect(entries.filter(isUnsent)).toEqual([]);
+      expect(indexRecords(entries)).toEqual(indexRecords(serverRecords));
+      expect(entries).toHaveLength(serverRecords.length);
+    }
+    expect(history.findLostEdits(serverRecords, log)).toEqual([]);
+    expect(history.findFalseConflicts(log)).toEqual([]);
+    expect(history.findMisattributedRecords(serverRecords)).toEqual([]);
+  },
+);

@@ -5,6 +5,7 @@ import {
   type RecordByKind,
   type RecordKind,
 } from '../entities';
+import { areaColors } from '../theme';
 import {
   formatArea,
   formatCalendarDate,
@@ -13,7 +14,7 @@ import {
   formatNumber,
   type UnitSystem,
 } from '../units';
-import { formatDialValue, formatVolume, METER_UNIT_LABELS } from '../water';
+import { formatDialValue, formatMonth, formatVolume, METER_UNIT_LABELS } from '../water';
 
 const EMPTY_VALUE_TEXT = 'Not set';
 
@@ -28,6 +29,11 @@ type FormattedFields = Record<string, string | null>;
 
 function formatBoolean(value: boolean): string {
   return value ? 'Yes' : 'No';
+}
+
+function formatColor(colorHex: string): string {
+  const upperCaseHex = colorHex.toUpperCase();
+  return Object.entries(areaColors).find(([, hex]) => hex === upperCaseHex)?.[0] ?? upperCaseHex;
 }
 
 const FIELD_FORMATTERS: {
@@ -45,7 +51,7 @@ const FIELD_FORMATTERS: {
   area: (area, unitSystem) => ({
     Name: area.name,
     'Landscape type': LANDSCAPE_TYPE_LABELS[area.landscapeType],
-    Colour: area.colorHex.toUpperCase(),
+    Colour: formatColor(area.colorHex),
     Vertices: formatNumber(area.vertices.length),
     Area: formatArea(area.areaM2, unitSystem),
     Perimeter: formatLength(area.perimeterM, 'm', unitSystem, 1),
@@ -57,7 +63,7 @@ const FIELD_FORMATTERS: {
     Multiplier: formatNumber(meter.multiplier, 6),
     ...Object.fromEntries(
       meter.budgets.map(({ month, volume }) => [
-        `Budget for ${month}`,
+        `Budget for ${formatMonth(month)}`,
         formatVolume(volume, meter.unit),
       ]),
     ),

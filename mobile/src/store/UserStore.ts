@@ -10,9 +10,12 @@ import { guardStorage } from './storage/guardStorage';
 import { getStateKey, getValueKeyPrefix } from './storage/storageFormat';
 import { ValueStore } from './storage/ValueStore';
 
-export interface StorePorts extends Pick<Ports, 'api' | 'appState' | 'clock' | 'files' | 'ids' | 'network' | 'secrets' | 'storage'> {
-backgroundLocation: Pick<Ports['backgroundLocation'], 'stopTracking'>;
-opener: Pick<Ports['opener'], 'shareFile'>;
+export interface StorePorts extends Pick<
+  Ports,
+  'api' | 'appState' | 'clock' | 'files' | 'ids' | 'network' | 'secrets' | 'storage'
+> {
+  backgroundLocation: Pick<Ports['backgroundLocation'], 'stopTracking'>;
+  opener: Pick<Ports['opener'], 'shareFile'>;
 }
 
 interface UserStoreOptions {

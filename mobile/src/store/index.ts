@@ -28,6 +28,7 @@ export { useSyncActions, useSyncStatus, useUnsentItems } from './hooks/useSync';
 export { useSyncLog } from './hooks/useSyncLog';
 export { draftPhotoSchema, type DraftPhoto, type PhotoParent } from './photos';
 export type { RecordInput } from './records/editRecords';
+export { hasSameContent } from './records/entryTransitions';
 export { getSyncState, type Chunk, type RecordEntry, type SyncState } from './records/recordEntry';
 export type { DeletedParent } from './slices/projects';
 export type { Settings } from './slices/settings';

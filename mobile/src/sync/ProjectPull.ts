@@ -5,8 +5,8 @@ import { applyPulledRecord } from '../store/records/entryTransitions';
 import type { RecordEntry } from '../store/records/recordEntry';
 import type { BatchLimit } from './BatchLimit';
 import { updateDeletedParents } from './deletedParents';
+import { adoptEpoch } from './epoch';
 import { reportProgress } from './reportProgress';
-import { requeueRecords } from './requeueRecords';
 
 /** One run's pull of one project, taken a page at a time so that other work can go in between. */
 export class ProjectPull {
@@ -22,7 +22,7 @@ export class ProjectPull {
   async pullPage(): Promise<boolean> {
     const { project, limit } = this;
     const { projectId, userStore } = project;
-    const { cursor, epoch } = project.getState();
+    const { cursor } = project.getState();
     const page = await limit.runRequest(limit.itemCount, () =>
       userStore.api.pullChanges({
         projectId,
@@ -33,18 +33,15 @@ export class ProjectPull {
     );
     userStore.correctClock(page.serverTime);
 
-    if (epoch !== null && page.epoch !== epoch) {
-      await requeueRecords(project);
-      project.changeState({ epoch: page.epoch, cursor: null, lastSyncTimeMs: null });
-      return true;
-    }
+    const isEpochNew = await adoptEpoch(project, page.epoch);
+    if (isEpochNew) return true;
     if (page.changes.length > 0) {
       this.completedCount += page.changes.length;
       this.totalCount = Math.max(page.total ?? this.totalCount, this.completedCount);
       reportProgress(project, 'pull', this.completedCount, this.totalCount);
       await this.storeChanges(page.changes);
     }
-    project.changeState({ epoch: page.epoch, cursor: page.cursor });
+    project.changeState({ cursor: page.cursor });
     if (!page.more) project.changeState({ lastSyncTimeMs: Date.parse(page.serverTime) });
     return page.more;
   }

@@ -6,8 +6,24 @@ import { projectListed } from '../store/slices/projects';
 import { getCacheDirectory } from '../store/storage/filePaths';
 import type { UserStore } from '../store/UserStore';
 import { DOCUMENTS_VALUE } from './documents';
+import { adoptEpoch } from './epoch';
 import { SYNC_LOG_VALUE } from './syncLog';
 import { clearFailures } from './unsentWork';
+
+async function markRemoved(project: ProjectStore): Promise<void> {
+  // A restored backup can lack the membership, and then this phone may hold the only copy.
+  const { epoch } = await project.userStore.api.pullChanges({ limit: 1 });
+  await adoptEpoch(project, epoch);
+  project.changeState({
+    isRemoved: true,
+    cursor: null,
+    lastSyncTimeMs: null,
+    deletedParents: [],
+    newConflictCount: 0,
+    // Stays set until purgeSyncedData has finished, so that a restart resumes it.
+    mayHaveUnsentWork: true,
+  });
+}
 
 export async function refreshProjects(userStore: UserStore): Promise<void> {
   const { api, redux } = userStore;
@@ -23,16 +39,7 @@ export async function refreshProjects(userStore: UserStore): Promise<void> {
 
   for (const project of userStore.getProjects()) {
     const isListed = listedProjects.some(({ id }) => id === project.projectId);
-    if (isListed || project.getState().isRemoved) continue;
-    project.changeState({
-      isRemoved: true,
-      cursor: null,
-      lastSyncTimeMs: null,
-      deletedParents: [],
-      newConflictCount: 0,
-      // Stays set until purgeSyncedData has finished, so that a restart resumes it.
-      mayHaveUnsentWork: true,
-    });
+    if (!isListed && !project.getState().isRemoved) await markRemoved(project);
   }
 }
 

@@ -50,7 +50,7 @@ export class ChunkTable<Kind extends RecordKind> {
   /** Inserts or replaces `entries`, whose ids must be distinct. Each entry commits atomically. */
   async putEntries(entries: Chunk<Kind>): Promise<void> {
     const newEntries = entries.filter((entry) => !this.chunkIndexById.has(entry.record.id));
-    await this.replaceEntries(new Map(entries.map((entry) => [entry.record.id, entry])));
+    await this.replaceEntries(entries);
     if (newEntries.length > 0) await this.appendEntries(newEntries);
   }
 
@@ -63,15 +63,16 @@ export class ChunkTable<Kind extends RecordKind> {
     }
   }
 
-  private async replaceEntries(entryById: ReadonlyMap<string, RecordEntry<Kind>>): Promise<void> {
-    const indexes = [...this.getChunkIndexes(entryById.keys())];
-    for (const index of indexes) {
+  private async replaceEntries(entries: Chunk<Kind>): Promise<void> {
+    const entryById = new Map(entries.map((entry) => [entry.record.id, entry]));
+    for (const index of this.getChunkIndexes(entryById.keys())) {
       const chunk = this.getChunk(index).map((entry) => entryById.get(entry.record.id) ?? entry);
       const text = JSON.stringify(chunk);
       if (text.length <= MAX_VALUE_LENGTH || chunk.length === 1) {
         await this.writeChunk(index, chunk, text);
       } else {
-        indexes.push(index, await this.splitChunk(index));
+        await this.splitChunk(index);
+        await this.replaceEntries(chunk.filter((entry) => entryById.has(entry.record.id)));
       }
     }
   }

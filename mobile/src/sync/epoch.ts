@@ -13,8 +13,7 @@ async function findLocalPhotoIds(project: ProjectStore): Promise<Set<string>> {
   return photoIds;
 }
 
-/** Queues all that `project` holds, because a server restored from a backup may lack any of it. */
-export async function requeueRecords(project: ProjectStore): Promise<void> {
+async function requeueRecords(project: ProjectStore): Promise<void> {
   await project.loadRecords();
   const localPhotoIds = await findLocalPhotoIds(project);
 
@@ -34,4 +33,19 @@ export async function requeueRecords(project: ProjectStore): Promise<void> {
   for (const kind of RECORD_KINDS) {
     await project.updateEntries(kind, () => project.getEntries(kind).map(requeueEntry));
   }
+}
+
+/**
+ * Resolves to true when `epoch` is new, which means that the server was restored from a backup.
+ * All that `project` holds is then queued again, and its next pull starts from the beginning.
+ */
+export async function adoptEpoch(project: ProjectStore, epoch: string): Promise<boolean> {
+  const previousEpoch = project.getState().epoch;
+  if (previousEpoch === null || previousEpoch === epoch) {
+    project.changeState({ epoch });
+    return false;
+  }
+  await requeueRecords(project);
+  project.changeState({ epoch, cursor: null, lastSyncTimeMs: null });
+  return true;
 }
