@@ -8,7 +8,7 @@ import {
   simulateWalk,
 } from '../../../test/support/simulateWalk';
 import { createAreaGeometry } from './areaGeometry';
-import { getAreaUncertaintyM2, isTooNarrowForGps } from './areaUncertainty';
+import { formatAreaUncertainty, getAreaUncertaintyM2, isTooNarrowForGps } from './areaUncertainty';
 import { measureArea } from './measureArea';
 
 test('a tapped area has no uncertainty', () => {
@@ -45,4 +45,11 @@ test.each([
 test('a tapped strip is never too narrow', () => {
   const vertices = parsePositions('0,0 60,0 60,1 0,1');
   expect(isTooNarrowForGps(vertices, measureArea(vertices))).toBe(false);
+});
+
+test.each([
+  ['metric', '± 120 m²'],
+  ['imperial', '± 1,300 ft²'],
+])('a %s user sees the uncertainty with two significant digits', (unitSystem, expected) => {
+  expect(formatAreaUncertainty({ perimeterM: 103, accuracyM: 4 }, unitSystem)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 export * from './angles';
 export * from './areaForm';
-export { createAreaGeometry, getShapeVertices, type AreaGeometry } from './areaGeometry';
+export * from './areaGeometry';
 export * from './areaTotals';
 export * from './areaUncertainty';
 export * from './edges';

@@ -87,3 +87,14 @@ test('standing still for five minutes under GPS drift adds no vertex', () => {
   );
   expect(vertexCounts).toEqual(Array(20).fill(1));
 });
+
+test('fixes after a gap of ten minutes are skipped as a timeout', () => {
+  const laterFixes = straightFixes.map((fix) => ({
+    ...fix,
+    timestampMs: fix.timestampMs + 600_000,
+  }));
+  expect(filterFixes([straightFixes[0], ...laterFixes])).toEqual({
+    skipReason: 'timeout',
+    distancesM: [0],
+  });
+});

@@ -15,7 +15,11 @@ const JUMP_TOLERANCE_M = 6;
 /** This many consecutive fixes that agree with each other override the last accepted fix. */
 const JUMP_RECOVERY_FIX_COUNT = 5;
 
-export type FixSkipReason = 'poor' | 'jump';
+/** After a longer gap between fixes the user may have left the site. */
+const FIX_TIMEOUT_MS = 5 * 60_000;
+
+/** After `timeout` the filter skips every fix, and the walk needs a new filter to continue. */
+export type FixSkipReason = 'poor' | 'jump' | 'timeout';
 
 export interface WalkFilter {
   /** A fix whose `timestampMs` is not later than this is stale, and is ignored. */
@@ -45,6 +49,9 @@ function isJump(previousFix: Fix | undefined, fix: Fix): boolean {
 
 function updateFilter(filter: WalkFilter, fix: Fix): WalkFilter {
   const lastTimestampMs = fix.timestampMs;
+  if (lastTimestampMs - filter.lastTimestampMs > FIX_TIMEOUT_MS) {
+    return { ...filter, skipReason: 'timeout' };
+  }
   if (!createWalkedVertex(fix)) return { ...filter, lastTimestampMs, skipReason: 'poor' };
 
   if (!isJump(filter.recentFixes.at(-1), fix)) {

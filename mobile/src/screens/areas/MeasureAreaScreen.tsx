@@ -1,5 +1,13 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRecord } from '../../store';
+import { MissingArea } from './MissingArea';
+import { NewShapeEditor } from './NewShapeEditor';
+import { SavedShapeEditor } from './SavedShapeEditor';
 
-export function MeasureAreaScreen() {
-  return <Screen title="MeasureArea">{null}</Screen>;
+export function MeasureAreaScreen({ route }: ScreenProps<'MeasureArea'>) {
+  const { areaId } = route.params;
+  const [openedVersion] = useState(useRecord('area', areaId));
+  if (!areaId) return <NewShapeEditor />;
+  return openedVersion ? <SavedShapeEditor area={openedVersion} /> : <MissingArea />;
 }

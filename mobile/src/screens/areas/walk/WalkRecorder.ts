@@ -1,0 +1,132 @@
+import {
+  addVertex,
+  createWalkFilter,
+  filterWalkFixes,
+  isAtVertexLimit,
+  isFixFresh,
+  MAX_FIX_AGE_MS,
+  type Fix,
+  type FixSkipReason,
+  type WalkFilter,
+} from '@swardline/core';
+import type { ActiveWalk } from '../../../components/areas/useActiveWalk';
+import type { AreaDraft } from '../../../components/areas/useAreaDraft';
+import type { Ports, Unsubscribe } from '../../../device/ports';
+import { TaskQueue } from '../../../store/storage/TaskQueue';
+import type { ShapeStore } from '../shape/shapeStore';
+
+export interface WalkState {
+  isRecording: boolean;
+  /** Whether recording continues with the screen off, or why not. Null until known. */
+  background: 'tracking' | 'disabled' | 'denied' | 'failed' | null;
+  skipReason: FixSkipReason | null;
+}
+
+interface WalkRecorderOptions {
+  ports: Pick<Ports, 'backgroundLocation' | 'clock' | 'haptics'>;
+  userId: string;
+  projectId: string;
+  isBackgroundGpsEnabled: boolean;
+  shapeStore: ShapeStore;
+  activeWalk: ActiveWalk;
+  updateDraft: (changes: Partial<AreaDraft>) => Promise<void>;
+  onError: (error: unknown) => void;
+}
+
+/** Runs auto-drop: turns live and background fixes into vertices of the draft. */
+export class WalkRecorder {
+  private readonly listeners = new Set<() => void>();
+  /** The filter ignores a fix older than its latest, so no task may overtake a storage read. */
+  private readonly queue = new TaskQueue();
+  private filter: WalkFilter = createWalkFilter(0);
+  private state: WalkState = { isRecording: false, background: null, skipReason: null };
+
+  constructor(private readonly options: WalkRecorderOptions) {}
+
+  getState = (): WalkState => this.state;
+
+  subscribe = (listener: () => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Records the fixes after `sinceTimestampMs`. An earlier time recovers a killed walk. */
+  startRecording(
+    sinceTimestampMs = this.options.ports.clock.getTimeMs() - MAX_FIX_AGE_MS,
+  ): Promise<void> {
+    const { activeWalk, projectId, updateDraft } = this.options;
+    this.updateState({ isRecording: true, background: null, skipReason: null });
+    return this.enqueueTask(async () => {
+      this.filter = createWalkFilter(sinceTimestampMs);
+      this.updateState({ background: await this.startTracking().catch(() => 'failed' as const) });
+      await Promise.all([
+        updateDraft({ lastFixTimestampMs: sinceTimestampMs }),
+        activeWalk.setProjectId(projectId),
+      ]);
+      await this.applyStoredFixes();
+    });
+  }
+
+  /** Resolves once tracking has stopped and the shape includes every stored fix. */
+  async pauseRecording(): Promise<void> {
+    if (!this.state.isRecording) return this.queue.waitUntilIdle();
+    this.updateState({ isRecording: false });
+    await this.enqueueTask(async () => {
+      await this.options.ports.backgroundLocation.stopTracking();
+      await this.applyStoredFixes();
+      await this.options.activeWalk.setProjectId(null);
+    });
+  }
+
+  /** Applies the stored background fixes, then `liveFix`. */
+  async recordFixes(liveFix: Fix | null): Promise<void> {
+    if (!this.state.isRecording) return;
+    const isFresh = liveFix !== null && isFixFresh(liveFix, this.options.ports.clock.getTimeMs());
+    await this.enqueueTask(async () => {
+      if (this.state.background === 'tracking') await this.applyStoredFixes();
+      if (isFresh) await this.applyFixes([liveFix]);
+    });
+  }
+
+  private async startTracking(): Promise<WalkState['background']> {
+    const { ports, isBackgroundGpsEnabled, userId } = this.options;
+    if (!isBackgroundGpsEnabled) return 'disabled';
+    if ((await ports.backgroundLocation.getPermission()) !== 'granted') return 'denied';
+    await ports.backgroundLocation.startTracking(userId);
+    return 'tracking';
+  }
+
+  private async applyStoredFixes(): Promise<void> {
+    const { ports, userId } = this.options;
+    await this.applyFixes(await ports.backgroundLocation.readFixes(userId));
+  }
+
+  private async applyFixes(fixes: Fix[]): Promise<void> {
+    const { ports, shapeStore, updateDraft, userId } = this.options;
+    const lastVertex = shapeStore.getEditor().vertices.at(-1);
+    const { filter, vertices } = filterWalkFixes(this.filter, fixes, lastVertex);
+    this.filter = filter;
+    this.updateState({ skipReason: filter.skipReason });
+    if (filter.skipReason === 'timeout') void this.pauseRecording();
+    if (vertices.length === 0) return;
+
+    shapeStore.applyEdit((editor) => vertices.reduce(addVertex, editor));
+    ports.haptics.playTick();
+    if (isAtVertexLimit(shapeStore.getEditor())) void this.pauseRecording();
+    await updateDraft({
+      vertices: shapeStore.getEditor().vertices,
+      lastFixTimestampMs: filter.lastTimestampMs,
+    });
+    // A stored fix is deleted only after the vertices that it produced are stored.
+    await ports.backgroundLocation.deleteFixes(userId, filter.lastTimestampMs);
+  }
+
+  private enqueueTask(task: () => Promise<void>): Promise<void> {
+    return this.queue.runTask(task).catch(this.options.onError);
+  }
+
+  private updateState(changes: Partial<WalkState>): void {
+    this.state = { ...this.state, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+}
