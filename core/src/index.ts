@@ -1,5 +1,6 @@
 export * from './access';
 export * from './api';
+export * from './areas';
 export * from './assets';
 export * from './entities';
 export * from './geo';

@@ -1,8 +1,8 @@
-import { findCrossings, type Crossing } from './crossings';
-import { createLocalProjection } from './localProjection';
-import { measureArea } from './measureArea';
-import { getPlanarDistanceM, getSignedAreaM2 } from './planar';
-import { createRing, getRingElement, removeRepeatedPoints, type RingPoint } from './ring';
+import { findCrossings, type Crossing } from '../geo/crossings';
+import { createLocalProjection } from '../geo/localProjection';
+import { measureArea } from '../geo/measureArea';
+import { getPlanarDistanceM, getSignedAreaM2 } from '../geo/planar';
+import { createRing, getRingElement, removeRepeatedPoints, type RingPoint } from '../geo/ring';
 import type { ShapeVertex } from './shapeEditor';
 
 /** The largest offset between corresponding vertices of two GPS tracks along the same edge. */

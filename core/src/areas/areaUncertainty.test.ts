@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/simulateWalk';
 import { createAreaGeometry } from './areaGeometry';
 import { formatAreaUncertainty, getAreaUncertaintyM2, isTooNarrowForGps } from './areaUncertainty';
-import { measureArea } from './measureArea';
+import { measureArea } from '../geo/measureArea';
 
 test('a tapped area has no uncertainty', () => {
   expect(getAreaUncertaintyM2({ perimeterM: 100, accuracyM: null })).toBeNull();

@@ -1,8 +1,8 @@
 import { formatArea, M2_PER_SQUARE_FOOT, type UnitSystem } from '../units';
 import { getMeanAccuracyM, type AreaGeometry } from './areaGeometry';
-import type { AreaMeasurement } from './measureArea';
-import { getRingWidthM } from './planar';
-import { createRing } from './ring';
+import type { AreaMeasurement } from '../geo/measureArea';
+import { getRingWidthM } from '../geo/planar';
+import { createRing } from '../geo/ring';
 import type { ShapeVertex } from './shapeEditor';
 
 /** GPS error mostly shifts an outline. About this fraction of it widens or narrows the outline. */

@@ -1,6 +1,6 @@
 import type { Fix, LatLng } from '../entities';
 import { isAccuracyPoor } from '../placement';
-import { getDistanceM } from './greatCircle';
+import { getDistanceM } from '../geo/greatCircle';
 import type { ShapeVertex } from './shapeEditor';
 
 export const AUTO_DROP_SPACING_M = 5;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { parsePositions, parseWalkedVertices } from '../../../test/support/simulateWalk';
 import { createAreaGeometry, getShapeVertices } from './areaGeometry';
-import { measureArea } from './measureArea';
+import { measureArea } from '../geo/measureArea';
 
 const mixedVertices = [...parseWalkedVertices('0,0 30,0'), ...parsePositions('30,20 0,20')];
 

@@ -7,7 +7,7 @@ import {
   sampleRoute,
   simulateWalk,
 } from '../../../test/support/simulateWalk';
-import { getDistanceM } from './greatCircle';
+import { getDistanceM } from '../geo/greatCircle';
 import { createWalkFilter, filterWalkFixes } from './walkFilter';
 
 const [ORIGIN] = parsePositions('0,0');

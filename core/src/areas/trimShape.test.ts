@@ -8,7 +8,7 @@ import {
   sampleRoute,
   simulateWalk,
 } from '../../../test/support/simulateWalk';
-import { measureArea } from './measureArea';
+import { measureArea } from '../geo/measureArea';
 import { trimShape } from './trimShape';
 
 const WALK_COUNT = 1000;

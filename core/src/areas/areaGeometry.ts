@@ -1,6 +1,6 @@
 import type { Area } from '../entities';
 import { roundToDecimals } from '../units';
-import type { AreaSize } from './geodesicPolygon';
+import type { AreaSize } from '../geo/geodesicPolygon';
 import type { ShapeVertex } from './shapeEditor';
 
 /** The fields of an area that derive from its shape. */
