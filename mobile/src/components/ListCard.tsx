@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, iconSizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -7,7 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 
 interface ListCardProps {
-  icon: IconName;
+  /** An icon for the gradient tile, or an element that replaces the tile. */
+  icon: IconName | ReactElement;
   iconColor?: string;
   title: string;
   /** Secondary lines. Empty strings are skipped. */
@@ -22,7 +23,7 @@ export function ListCard({ icon, iconColor, title, lines, pills, onPress }: List
   const maxLineCount = onPress ? 2 : undefined;
   return (
     <Card onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} color={iconColor} />
+      {isValidElement(icon) ? icon : <IconTile icon={icon} color={iconColor} />}
       <View style={styles.content}>
         <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}

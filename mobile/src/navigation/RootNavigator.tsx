@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useOrphanedTrackingCleanup } from '../components/areas/useActiveWalk';
 import { Splash } from '../components/Splash';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
@@ -37,6 +38,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 function TabNavigator() {
   const unsyncedCount = useUnsyncedCount();
+  useOrphanedTrackingCleanup();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Projects" component={ProjectsScreen} />
