@@ -97,16 +97,14 @@ export class ChunkTable<Kind extends RecordKind> {
     await this.writeChunk(index, chunk);
   }
 
-  /** Moves the second half of chunk `index` to a new last chunk, and returns that chunk's index. */
-  private async splitChunk(index: number): Promise<number> {
+  /** Moves the second half of chunk `index` to a new last chunk. */
+  private async splitChunk(index: number): Promise<void> {
     const chunk = this.getChunk(index);
     const keptEntries = chunk.slice(0, Math.floor(chunk.length / 2));
-    const newIndex = this.chunks.length;
-    await this.writeChunk(newIndex, chunk.slice(keptEntries.length));
+    await this.writeChunk(this.chunks.length, chunk.slice(keptEntries.length));
     this.setChunk(index, keptEntries);
     this.staleChunkIndexes.add(index);
     await this.writeChunk(index, keptEntries);
-    return newIndex;
   }
 
   private async writeChunk(index: number, chunk: Chunk<Kind>, text = JSON.stringify(chunk)) {
