@@ -34,6 +34,8 @@ export interface AppOptions extends AppContext {
   log?: LogOptions;
 }
 
+/** Frees the socket and the partial upload of a phone that has lost its signal. */
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 /** On records, level 3 takes about half the time of the default level, for 12% more bytes. */
 const GZIP_OPTIONS = { level: 3 };
 
@@ -66,6 +68,8 @@ export function buildApp({
   const app = Fastify({
     logger: createLoggerOptions(log),
     trustProxy,
+    connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: handleError,
     // The default rejects the whole request, but one bad record must not fail its batch.
     onProtoPoisoning: 'remove',

@@ -14,6 +14,7 @@ import { loadSettings, serverSettingsSchema } from './settings';
 /** The same relative path holds from server/src and from server/dist. */
 const WEB_DIRECTORY = resolve(import.meta.dirname, '../../web/dist');
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
   try {
@@ -32,9 +33,10 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 
 /** Lets requests in progress finish, and drops those that exceed the timeout. */
 async function closeApp(app: FastifyInstance): Promise<void> {
-  const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  // Node keeps a connection open if it becomes idle only after the server has started to close.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
   await app.close();
-  clearTimeout(timer);
 }
 
 async function runServer(): Promise<void> {

@@ -1,16 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import {
-  createApiClient,
-  type ProjectInput,
-  type Role,
-  type Session,
-  type TokenStore,
-  type User,
-} from '@swardline/core';
+import { createApiClient, type ProjectInput, type Role, type User } from '@swardline/core';
 import { createFirm } from '@swardline/server/accounts/createFirm';
 import { createUser } from '@swardline/server/accounts/users';
 import type { Database } from '@swardline/server/db/database';
 import { addMember } from '@swardline/server/projects/members';
+import { createMemoryTokenStore } from '../../dev/memoryTokenStore';
 
 export const TEST_PASSWORD = 'coast live oak 42';
 
@@ -35,18 +29,6 @@ interface UserOptions {
 
 export type TestFirm = Awaited<ReturnType<typeof createTestFirm>>;
 export type TestAccount = TestFirm['manager'];
-
-export function createMemoryTokenStore(session: Session | null = null): TokenStore {
-  return {
-    load: async () => session,
-    async save(newSession) {
-      session = newSession;
-    },
-    async clear() {
-      session = null;
-    },
-  };
-}
 
 export function createUniqueEmail(): string {
   return `user-${randomUUID().slice(0, 13)}@example.com`;

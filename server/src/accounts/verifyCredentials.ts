@@ -1,5 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 import { userSchema, type User } from '@swardline/core';
+import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/HttpError';
 import { assertNotThrottled, recordLoginFailure, type LoginAttempt } from './loginThrottle';
@@ -27,10 +28,15 @@ export async function verifyCredentials(
 ): Promise<User> {
   await assertNotThrottled(db, attempt);
   const user = await findUserByPassword(db, attempt.email, password);
-  // Parallel guesses all pass the first check. This one withholds the results past the limit.
-  await assertNotThrottled(db, attempt);
+  // Parallel guesses all pass the first check, so their outcomes are counted one at a time.
+  await db.transaction().execute(async (transaction) => {
+    await sql`select pg_advisory_xact_lock(hashtext(${attempt.email}))`.execute(transaction);
+    await assertNotThrottled(transaction, attempt);
+    if (!user) {
+      await recordLoginFailure(transaction, attempt);
+    }
+  });
   if (!user) {
-    await recordLoginFailure(db, attempt);
     throw new HttpError('invalid_credentials', 'Wrong email or password.');
   }
   return user;

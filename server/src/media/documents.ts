@@ -14,6 +14,7 @@ import type { Database } from '../db/database';
 import { formatTimestamp } from '../db/formatTimestamp';
 import { createNotFoundError, HttpError } from '../http/HttpError';
 import { selectVisibleProjects } from '../projects/authorization';
+import type { MediaStore } from './mediaStore';
 import { readUpload } from './readUpload';
 
 const fileInfoSchema = projectDocumentSchema.pick({
@@ -54,16 +55,16 @@ export function getDocument(
 }
 
 /** Streams the file to `remoteKey`, and deletes it again if the upload is refused. */
-async function receiveDocument(
-  request: FastifyRequest,
-  media: AppContext['media'],
-  remoteKey: string,
-) {
+async function receiveDocument(request: FastifyRequest, media: MediaStore, remoteKey: string) {
   try {
-    const { fields, file } = await readUpload(request, LIMITS.documentBytes, async (part) => {
-      await media.writeFile(remoteKey, part.file);
-      return { fileName: part.filename, mimeType: part.mimetype, sizeBytes: part.file.bytesRead };
-    });
+    const { fields, file } = await readUpload(
+      request,
+      LIMITS.documentBytes,
+      async (content, part) => {
+        await media.writeFile(remoteKey, content);
+        return { fileName: part.filename, mimeType: part.mimetype, sizeBytes: part.file.bytesRead };
+      },
+    );
     if (file.sizeBytes === 0) {
       throw new HttpError('invalid_request', 'This file is empty.');
     }

@@ -6,7 +6,7 @@ import type { Readable } from 'node:stream';
 /** Keys are relative paths that the server generates. They never hold a client's text. */
 export interface MediaStore {
   /** The file becomes visible under `key` only when it is complete and durable. */
-  writeFile(key: string, content: Buffer | Readable): Promise<void>;
+  writeFile(key: string, content: Buffer | AsyncIterable<Buffer>): Promise<void>;
   openFile(key: string): Promise<{ stream: Readable; sizeBytes: number }>;
   deleteFile(key: string): Promise<void>;
 }

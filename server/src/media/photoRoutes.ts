@@ -21,7 +21,7 @@ export const photoRoutes: RoutePlugin = async (app, context) => {
       },
     },
     async (request) => {
-      const upload = await readUpload(request, LIMITS.photoBytes, ({ file }) => buffer(file));
+      const upload = await readUpload(request, LIMITS.photoBytes, buffer);
       const fields = photoFieldsSchema.parse(upload.fields);
       return { remoteKey: await savePhoto(context, request.user, fields, upload.file) };
     },

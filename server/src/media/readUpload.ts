@@ -2,43 +2,46 @@ import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/HttpError';
 
-const FIELD_LIMITS = { files: 1, fields: 10, fieldSize: 4 * 1024 };
+const PART_LIMITS = { files: 1, fields: 10, fieldSize: 4 * 1024 };
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
-/** Reports the parser's errors as the client's fault. The consumer's errors do not pass through. */
-async function* readParts(request: FastifyRequest, maxFileBytes: number) {
-  try {
-    yield* request.parts({ limits: { ...FIELD_LIMITS, fileSize: maxFileBytes } });
-  } catch (cause) {
-    throw createMalformedError(cause);
-  }
-}
-
 function createMalformedError(cause?: unknown): HttpError {
-  return new HttpError('invalid_request', 'Send a multipart form with one `file` part.', { cause });
+  return new HttpError('invalid_request', 'Send a complete multipart form with one file.', {
+    cause,
+  });
 }
 
 function createTooLargeError(maxFileBytes: number): HttpError {
   return new HttpError('too_large', `This file is larger than ${maxFileBytes / 1024 / 1024} MB.`);
 }
 
+/** Turns a parser error into a 400. An error in the consumer, such as a full disk, stays a 500. */
+async function* wrapParserErrors<Item>(source: AsyncIterable<Item>): AsyncIterable<Item> {
+  try {
+    yield* source;
+  } catch (cause) {
+    throw createMalformedError(cause);
+  }
+}
+
 /** Reads a multipart form with one file, whose text fields may come before or after the file. */
-export async function readUpload<File extends object>(
+export async function readUpload<Result extends object>(
   request: FastifyRequest,
   maxFileBytes: number,
-  consumeFile: (part: MultipartFile) => Promise<File>,
-): Promise<{ fields: Record<string, unknown>; file: File }> {
+  consumeFile: (content: AsyncIterable<Buffer>, part: MultipartFile) => Promise<Result>,
+): Promise<{ fields: Record<string, unknown>; file: Result }> {
   if (Number(request.headers['content-length']) > maxFileBytes + MULTIPART_OVERHEAD_BYTES) {
     throw createTooLargeError(maxFileBytes);
   }
+  const parts = request.parts({ limits: { ...PART_LIMITS, fileSize: maxFileBytes } });
   const fields: Record<string, unknown> = {};
-  let file: File | undefined;
-  for await (const part of readParts(request, maxFileBytes)) {
+  let file: Result | undefined;
+  for await (const part of wrapParserErrors(parts)) {
     if (part.type === 'field') {
       fields[part.fieldname] = part.value;
       continue;
     }
-    file = await consumeFile(part);
+    file = await consumeFile(wrapParserErrors(part.file), part);
     if (part.file.truncated) {
       throw createTooLargeError(maxFileBytes);
     }

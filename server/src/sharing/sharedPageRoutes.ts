@@ -1,13 +1,23 @@
-import { isStorableText, sharedQuerySchema, type TaggedRecord } from '@swardline/core';
+import {
+  isStorableText,
+  sharedPageSchema,
+  sharedQuerySchema,
+  type TaggedRecord,
+} from '@swardline/core';
 import { z } from 'zod';
 import type { RoutePlugin } from '../context';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/HttpError';
 import { DEFAULT_PAGE_CHANGE_COUNT, readChangePage } from '../sync/changePages';
 import { formatCursor, parseCursor } from '../sync/cursor';
-import { pickSharedAreaFields, pickSharedAssetFields } from './sharedRecords';
+import { convertToSharedAsset, sharedAreaSchema, sharedAssetSchema } from './sharedRecords';
 
 const tokenParamsSchema = z.object({ token: z.string().refine(isStorableText) });
+
+const responseSchema = sharedPageSchema.extend({
+  assets: z.array(sharedAssetSchema),
+  areas: z.array(sharedAreaSchema),
+});
 
 /** An unknown token gets the same answer as a revoked one. */
 function getSharedProject(db: Database, token: string) {
@@ -28,6 +38,7 @@ export const sharedPageRoutes: RoutePlugin = async (app, { db }) => {
         summary: "Get a page of a shared project's assets and areas",
         params: tokenParamsSchema,
         querystring: sharedQuerySchema,
+        response: { 200: responseSchema },
       },
     },
     async ({ params, query }) => {
@@ -43,10 +54,10 @@ export const sharedPageRoutes: RoutePlugin = async (app, { db }) => {
         project,
         assets: changes
           .filter((change) => change.kind === 'asset')
-          .map(({ record }) => pickSharedAssetFields(record)),
+          .map(({ record }) => convertToSharedAsset(record)),
         areas: changes
           .filter((change) => change.kind === 'area')
-          .map(({ record }) => pickSharedAreaFields(record)),
+          .map(({ record }) => sharedAreaSchema.parse(record)),
         next: page.more ? formatCursor(page.lastTimeUs) : null,
       };
     },

@@ -1,4 +1,4 @@
-import type { RecordByKind, RecordKind } from '@swardline/core';
+import type { RecordKind } from '@swardline/core';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
@@ -64,22 +64,4 @@ export async function readChangePage(db: Database, query: PageQuery): Promise<Ch
     lastTimeUs: Number(lastRow?.syncTimeUs ?? query.afterTimeUs),
     more: lastRow?.hasNext ?? false,
   };
-}
-
-/**
- * Yields a project's undeleted records of one kind, a page at a time. Outside a repeatable read
- * transaction, a record that is edited during the iteration is yielded again.
- */
-export async function* readRecordPages<Kind extends RecordKind>(
-  db: Database,
-  projectId: string,
-  kind: Kind,
-): AsyncGenerator<RecordByKind[Kind][]> {
-  const query = { projectIds: [projectId], limit: DEFAULT_PAGE_CHANGE_COUNT, liveKinds: [kind] };
-  let page: ChangePage | undefined;
-  do {
-    page = await readChangePage(db, { ...query, afterTimeUs: page?.lastTimeUs ?? 0 });
-    const changes: { record: RecordByKind[Kind] }[] = JSON.parse(page.changesJson);
-    yield changes.map(({ record }) => record);
-  } while (page.more);
 }

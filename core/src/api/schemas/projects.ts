@@ -3,8 +3,8 @@ import { projectSchema, shortTextSchema } from '../../entities';
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
+    // Newer engines also accept a bare offset such as +05:00, which a phone may not.
+    return /^[A-Z]/.test(new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone);
   } catch {
     return false;
   }

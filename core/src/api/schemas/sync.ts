@@ -29,7 +29,7 @@ export type PushChange = TaggedRecord & { baseUpdatedAt: string | null; editId?:
 export const pushEnvelopeSchema = z.object({
   deviceId: shortTextSchema.min(1).nullish(),
   changes: z
-    .array(z.unknown().describe('{ kind, record, baseUpdatedAt, editId }'))
+    .array(z.unknown())
     .max(LIMITS.pushChangeCount, `Send at most ${LIMITS.pushChangeCount} changes in one request`),
 });
 export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;
