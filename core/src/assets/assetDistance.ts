@@ -14,13 +14,14 @@ export function sortByDistance<Item extends LatLng>(
   origin: LatLng,
 ): Item[] {
   const { project } = createLocalProjection(origin);
-  return items
-    .map((item) => {
-      const { x, y } = project(item);
-      return { item, distanceM: Math.hypot(x, y) };
-    })
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ item }) => item);
+  // Each key packs a distance in cm above an index, so the sort needs no comparator calls.
+  const sortKeys = Float64Array.from(items, (item, index) => {
+    const { x, y } = project(item);
+    return Math.round(Math.hypot(x, y) * 100) * items.length + index;
+  }).sort();
+  return Array.from(sortKeys, (sortKey) => items[sortKey % items.length]).filter(
+    (item) => item !== undefined,
+  );
 }
 
 /** Formats the distance and direction from `origin` to `target`: "35 m NE". */

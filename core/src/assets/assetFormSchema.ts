@@ -88,7 +88,10 @@ export function createAssetFormSchema(
         const message = 'These stems add up to more than any tree. Check their sizes.';
         context.addIssue({ code: 'custom', message, path: ['attributes', 'dbhCm'] });
       }
-      return trunk;
+      // An imported tree's diameter may have been combined or rounded by another rule.
+      const hasSameStems =
+        trunk.stemsCm && trunk.stemsCm.join() === storedAttributes.stemsCm?.join();
+      return hasSameStems ? { ...trunk, dbhCm: storedAttributes.dbhCm ?? trunk.dbhCm } : trunk;
     }
 
     const attributes = editedAsset ? getUnknownAttributes(editedAsset) : {};

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createAssetSearch } from './assetSearch';
 
@@ -29,6 +30,18 @@ test.each([
   ['maple', []],
 ])('the query %j finds %j', (query, expectedLabels) => {
   expect(findLabels({ query })).toEqual(expectedLabels);
+});
+
+test('any label finds its own asset', () => {
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string(), fc.constantFrom('Café #2', 'O’Neil 007', 'Дуб 1')),
+      (label) => {
+        const asset = { type: 'tree', label, attributes: {} };
+        expect(createAssetSearch([asset])({ query: label })).toEqual([asset]);
+      },
+    ),
+  );
 });
 
 test('a blank filter returns every asset in order', () => {

@@ -1,11 +1,12 @@
 import {
   ASSET_TYPE_INFO,
+  ASSET_TYPES,
   type Asset,
   type AssetAttributes,
   type AssetType,
   type Species,
 } from '../entities';
-import { splitWords } from '../species/splitWords';
+import { foldText, splitWords } from '../species/splitWords';
 
 type SearchableAsset = Pick<Asset, 'type' | 'label' | 'attributes'>;
 
@@ -15,28 +16,34 @@ export interface AssetFilter extends Pick<AssetAttributes, 'condition' | 'risk'>
   type?: AssetType | null;
 }
 
-/** Prefixes each word with a space, so that a substring test matches only at word starts. */
-function createSearchText(text: string): string {
-  return ` ${splitWords(text).join(' ')}`;
+/** Matches `word` at a word start. A number may follow zeros, so "41" matches "T-0041". */
+function createWordPattern(word: string): RegExp {
+  if (/^\d/.test(word)) return new RegExp(`(?:^|\\D)0*${word}`);
+  const escapedWord = word.replace(/[$*+?[\\\]^{|}]/g, '\\$&');
+  return new RegExp(`(?:^|[^a-z])${escapedWord}`, 'i');
 }
 
-function createSearchTexts(assets: readonly SearchableAsset[], speciesList: readonly Species[]) {
-  const commonNameById = new Map(speciesList.map((species) => [species.id, species.commonName]));
-  const textByDescription = new Map<string, string>();
+/** Tests each distinct type and species once, which leaves one label test for each asset. */
+function createWordMatcher(word: string, commonNameById: Map<unknown, string>) {
+  const pattern = createWordPattern(word);
+  const matchesText = (text: string) => pattern.test(foldText(text));
+  const matchingTypes = new Set(
+    ASSET_TYPES.filter((type) => matchesText(ASSET_TYPE_INFO[type].label)),
+  );
+  const isMatchBySpeciesName = new Map<string, boolean>();
 
-  function getDescriptionText({ type, attributes }: SearchableAsset): string {
-    const commonName = commonNameById.get(attributes.speciesRefId ?? '') ?? '';
-    const description = `${attributes.speciesName ?? ''} ${commonName} ${ASSET_TYPE_INFO[type].label}`;
-    const text = textByDescription.get(description) ?? createSearchText(description);
-    textByDescription.set(description, text);
-    return text;
+  function matchesSpecies({ speciesName, speciesRefId }: AssetAttributes): boolean {
+    if (!speciesName) return false;
+    let isMatch = isMatchBySpeciesName.get(speciesName);
+    if (isMatch === undefined) {
+      isMatch = matchesText(`${speciesName} ${commonNameById.get(speciesRefId) ?? ''}`);
+      isMatchBySpeciesName.set(speciesName, isMatch);
+    }
+    return isMatch;
   }
 
-  return assets.map((asset) => {
-    const labelText = createSearchText(asset.label);
-    // The copy without leading zeros lets "41" match "T-0041".
-    return labelText + labelText.replace(/ 0+/g, ' ') + getDescriptionText(asset);
-  });
+  return ({ type, attributes, label }: SearchableAsset) =>
+    matchingTypes.has(type) || matchesSpecies(attributes) || matchesText(label);
 }
 
 /**
@@ -47,18 +54,18 @@ export function createAssetSearch<Item extends SearchableAsset>(
   assets: readonly Item[],
   speciesList: readonly Species[] = [],
 ): (filter: AssetFilter) => Item[] {
-  let searchTexts: string[] | undefined;
+  const commonNameById = new Map(speciesList.map((species) => [species.id, species.commonName]));
 
   return function searchAssets({ query, type, condition, risk }) {
-    const terms = splitWords(query).map((word) => ` ${word}`);
-    // Built on the first query, so that opening a list does not pay for it.
-    if (terms.length > 0) searchTexts ??= createSearchTexts(assets, speciesList);
-    return assets.filter(
-      (asset, index) =>
+    let matches = assets.filter(
+      (asset) =>
         (!type || asset.type === type) &&
         (!condition || asset.attributes.condition === condition) &&
-        (!risk || asset.attributes.risk === risk) &&
-        terms.every((term) => searchTexts?.[index]?.includes(term)),
+        (!risk || asset.attributes.risk === risk),
     );
+    for (const word of new Set(splitWords(query))) {
+      matches = matches.filter(createWordMatcher(word, commonNameById));
+    }
+    return matches;
   };
 }

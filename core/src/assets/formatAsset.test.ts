@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAssetName, getAttributeRows } from './formatAsset';
+import { getAssetName, getAttributeRows, getRatings } from './formatAsset';
 
 function getRowTexts(type, attributes) {
   return getAttributeRows({ type, attributes }, 'imperial').map((row) => row.text);
@@ -18,6 +18,12 @@ test.each([
 
 test('omits unrecorded attributes and the species id', () => {
   expect(getRowTexts('tree', { dbhCm: null, speciesRefId: 'quercus' })).toEqual([]);
+});
+
+test('gives each recorded rating a label and a tone', () => {
+  expect(getRatings({ condition: null, risk: 'high' })).toEqual([
+    { label: 'High risk', tone: 'danger' },
+  ]);
 });
 
 test('names an unlabelled asset by its type', () => {

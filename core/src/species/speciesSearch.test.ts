@@ -44,6 +44,11 @@ test('ranks the whole name, then whole words by name length, then word starts', 
   ]);
 });
 
+test('ranks a preferred species first among equal matches', () => {
+  const searchSpecies = createSpeciesSearch(speciesList, new Set(['Quercus virginiana']));
+  expect(searchSpecies('live oak')[0].id).toBe('Quercus virginiana');
+});
+
 test('omits typo matches when a name matches as typed', () => {
   expect(findNames('pine')).toEqual(['Pinus edulis']);
 });

@@ -14,7 +14,7 @@ interface NameEntry {
    * against these makes "sweet gum" and "sweetgum" equivalent.
    */
   suffixes: string[];
-  /** The suffixes of both the common and the scientific name. */
+  /** The suffixes of all names of `species`. */
   speciesSuffixes: string[];
   letterCount: number;
 }
@@ -28,12 +28,17 @@ function splitNameWords(name: string): string[] {
     .map((word) => (word === 'spp' ? 'sp' : word));
 }
 
+/** Splits "Chinese elm (lacebark elm)" into the main name and the alternative one. */
+export function splitCommonNames({ commonName }: Species): string[] {
+  return commonName.replace(')', '').split(' (');
+}
+
 function getSuffixes(name: string): string[] {
   return splitNameWords(name).map((_word, index, words) => words.slice(index).join(''));
 }
 
 function createNameEntries(species: Species): NameEntry[] {
-  const suffixesByName = [species.commonName, species.scientificName].map(getSuffixes);
+  const suffixesByName = [...splitCommonNames(species), species.scientificName].map(getSuffixes);
   return suffixesByName.map((suffixes) => ({
     species,
     suffixes,
@@ -92,13 +97,21 @@ function findMatches(entries: NameEntry[], queryWords: string[], hasPrefix: Pref
 
 /**
  * Indexes `speciesList` and returns a function that matches word starts in common and scientific
- * names, best match first. Typos are tolerated only when nothing matches as typed.
+ * names, best match first. Among equal matches `preferredIds` lead, then shorter names. Typos are
+ * tolerated only when nothing matches as typed.
  */
-export function createSpeciesSearch(speciesList: readonly Species[]): (query: string) => Species[] {
-  // The sort by rank is stable, so the shorter name wins a tie.
+export function createSpeciesSearch(
+  speciesList: readonly Species[],
+  preferredIds: ReadonlySet<unknown> = new Set(),
+): (query: string) => Species[] {
+  const getPriority = (entry: NameEntry) => (preferredIds.has(entry.species.id) ? 0 : 1);
+  // The later sort by rank is stable, so this order breaks its ties.
   const entries = speciesList
     .flatMap(createNameEntries)
-    .sort((first, second) => first.letterCount - second.letterCount);
+    .sort(
+      (first, second) =>
+        getPriority(first) - getPriority(second) || first.letterCount - second.letterCount,
+    );
 
   return function searchSpecies(query) {
     const queryWords = splitNameWords(query);
@@ -110,7 +123,7 @@ export function createSpeciesSearch(speciesList: readonly Species[]): (query: st
   };
 }
 
-/** Tests whether `text` is either name of `species`, ignoring case, accents and punctuation. */
+/** Tests whether `text` is a name of `species`, ignoring case, accents and punctuation. */
 export function isSpeciesName(species: Species, text: string): boolean {
   const letters = splitNameWords(text).join('');
   return createNameEntries(species).some((entry) => entry.suffixes[0] === letters);

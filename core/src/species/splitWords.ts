@@ -1,12 +1,16 @@
-const NON_ASCII = /[^ -~]/;
-const IGNORED_CHARACTERS = /[\u0300-\u036f'‘’ʻ]/g;
+const NON_ASCII_OR_APOSTROPHE = /[^ -~]|'/;
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'‘’ʻ]/g;
 const HYBRID_SIGN = /×/g;
 const WORD = /\d+|[^\d\s.,;:#/()"“”_–-]+/g;
 
-/** Splits `text` into lower-case words without accents. A run of digits is a word of its own. */
-export function splitWords(text: string): string[] {
+/** Removes accents and apostrophes from `text`, and spells the hybrid sign as a word. */
+export function foldText(text: string): string {
   // On Hermes `normalize` is a slow platform call, and a project can have 50,000 labels.
-  const decomposedText = NON_ASCII.test(text) ? text.normalize('NFKD') : text;
-  const plainText = decomposedText.replace(IGNORED_CHARACTERS, '').replace(HYBRID_SIGN, ' x ');
-  return plainText.toLowerCase().match(WORD) ?? [];
+  if (!NON_ASCII_OR_APOSTROPHE.test(text)) return text;
+  return text.normalize('NFKD').replace(ACCENTS_AND_APOSTROPHES, '').replace(HYBRID_SIGN, ' x ');
+}
+
+/** Splits `text` into folded, lower-case words. A run of digits is a word of its own. */
+export function splitWords(text: string): string[] {
+  return foldText(text).toLowerCase().match(WORD) ?? [];
 }

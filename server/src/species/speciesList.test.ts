@@ -36,6 +36,7 @@ describe('searching the list', () => {
     ['gingko', 'Ginkgo biloba'],
     ['liquidamber sty', 'Liquidambar styraciflua'],
     ['western redcedar', 'Thuja plicata'],
+    ['lacebark elm', 'Ulmus parvifolia'],
     ['mex fan', 'Washingtonia robusta'],
   ])('%j finds %s first', (query, scientificName) => {
     expect(searchSpecies(query)[0].scientificName).toBe(scientificName);

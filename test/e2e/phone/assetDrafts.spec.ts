@@ -10,7 +10,15 @@ import {
   tapButton,
   tapDialogButton,
 } from '../support/phone';
-import { dropTree, expectServerRecords, getRadio, takePhotos } from './assetSteps';
+import {
+  dropTree,
+  expectServerRecords,
+  getRadio,
+  openAsset,
+  seedAssets,
+  syncProject,
+  takePhotos,
+} from './assetSteps';
 
 /** Values are stored in order, so the fields entered before this call are stored when it returns. */
 async function takePhotoAndKillApp(page, project) {
@@ -45,6 +53,35 @@ test('an interrupted edit is resumed as an edit of the same asset', async ({ pho
   await tapButton(phone, 'Save');
 
   await expectServerRecords(firm, 'asset', [{ notes: 'Hanging limb' }]);
+});
+
+test('Improve keeps its result when it completes behind the camera', async ({ phone, firm }) => {
+  await dropTree(phone);
+  await setSimulator(phone, { accuracyM: 2 });
+  await tapButton(phone, 'Improve');
+  await tapButton(phone, 'Take photo');
+  await expect(phone.getByText(/^Averaged/)).toBeAttached({ timeout: 60_000 });
+  await tapButton(phone, 'Done');
+  await tapButton(phone, 'Save');
+
+  await expectServerRecords(firm, 'asset', [{ accuracyM: 2 }]);
+});
+
+test('an edit keeps a move that the office made meanwhile', async ({ phone, firm }) => {
+  const [id] = await seedAssets(firm, [{ label: 'T-0041' }]);
+  await syncProject(phone);
+  await openAsset(phone, 'T-0041');
+  await tapButton(phone, 'Edit');
+  await getTextbox(phone, 'Label').fill('Gate oak');
+  const position = getDestination(DEMO_SITE_POSITION, 0, 50);
+  await seedAssets(firm, [{ id, ...position }, { label: 'Gate oak' }]);
+  await setSimulator(phone, { isForeground: false });
+  await setSimulator(phone, { isForeground: true });
+  // The duplicate warning shows that the pull has arrived.
+  await expect(getText(phone, 'Another asset already has this label.')).toBeVisible();
+  await tapButton(phone, 'Save');
+
+  await expectServerRecords(firm, 'asset', [{}, { id, label: 'Gate oak', ...position }]);
 });
 
 test('a new placement leaves an unfinished draft intact', async ({ phone, firm }) => {

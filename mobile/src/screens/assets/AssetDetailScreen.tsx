@@ -1,4 +1,5 @@
 import { ASSET_TYPE_INFO, assetTypeColors, getAssetName, type Asset } from '@swardline/core';
+import { useAssetDraftActions } from '../../components/assets/useAssetDrafts';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
@@ -29,6 +30,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<'AssetDetai
   const syncState = useRecordSyncState('asset', assetId);
   const commonNames = useCommonNames();
   const { deleteRecord } = useRecordActions();
+  const { removeDraft } = useAssetDraftActions();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const showOnMap = useShowOnMap();
@@ -47,6 +49,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<'AssetDetai
     });
     if (!isConfirmed) return;
     await deleteRecord('asset', record);
+    removeDraft(assetId);
     showToast(`Deleted ${name}`);
     navigation.goBack();
   }

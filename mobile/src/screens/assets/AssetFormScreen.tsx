@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { AssetEditor } from './form/AssetEditor';
 import { useInitialDraft } from './form/useInitialDraft';
@@ -6,6 +8,9 @@ import { MissingAsset } from './MissingAsset';
 export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>) {
   const { projectId } = route.params;
   const initialDraft = useInitialDraft(route.params);
+
+  useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
+
   if (!initialDraft) return <MissingAsset />;
   return (
     <AssetEditor

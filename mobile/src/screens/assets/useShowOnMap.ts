@@ -4,6 +4,6 @@ import type { Asset } from '@swardline/core';
 export function useShowOnMap() {
   const navigation = useNavigation();
   return function showOnMap({ projectId, lat, lng }: Asset) {
-    navigation.navigate('ProjectMap', { projectId, focusPosition: { lat, lng } }, { pop: true });
+    navigation.navigate('ProjectMap', { projectId, focusPositions: [{ lat, lng }] }, { pop: true });
   };
 }

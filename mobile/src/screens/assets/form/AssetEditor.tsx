@@ -35,7 +35,7 @@ interface AssetEditorProps {
 
 export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: AssetEditorProps) {
   const { assetId, openedVersion, unitSystem } = initialDraft;
-  const { form, placement, setPlacement, closeDraft } = useAssetForm(initialDraft);
+  const { form, placement, setPlacement, finishEditing } = useAssetForm(initialDraft);
   const saveAsset = useSaveAsset(initialDraft);
   const { storeDefaults } = useNewAssetDefaults();
   const { runAction, isBusy, errorMessage } = useAsyncAction();
@@ -49,7 +49,7 @@ export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: A
     async function saveFields(fields: AssetFields) {
       if (!(await saveAsset(fields, placement))) return;
       if (isNew) storeDefaults(form.getValues());
-      closeDraft();
+      finishEditing();
       onSaved();
     }
     void runAction(form.handleSubmit(saveFields));

@@ -93,5 +93,5 @@ export function SpeciesField({ form, onRecentSelected }: SpeciesFieldProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   chips: { flex: 1 },
-  chip: { maxWidth: 160, paddingHorizontal: spacing.sm },
+  chip: { maxWidth: 124, paddingHorizontal: spacing.sm },
 });

@@ -13,7 +13,7 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
-import { useSpecies } from '../../../store';
+import { useRecords, useSpecies } from '../../../store';
 import { colors, spacing } from '../../../theme';
 
 const MAX_RESULT_COUNT = 60;
@@ -27,7 +27,11 @@ interface SearchResult {
 /** Returns the matches for `query`, then `query` as free text unless it names the best match. */
 function useSearchResults(query: string): SearchResult[] {
   const speciesList = useSpecies();
-  const searchSpecies = useMemo(() => createSpeciesSearch(speciesList), [speciesList]);
+  const assets = useRecords('asset');
+  const searchSpecies = useMemo(() => {
+    const projectSpeciesIds = new Set(assets.map((asset) => asset.attributes.speciesRefId));
+    return createSpeciesSearch(speciesList, projectSpeciesIds);
+  }, [assets, speciesList]);
   const typedName = query.trim().replace(/\s+/g, ' ');
   const matches = searchSpecies(typedName).slice(0, MAX_RESULT_COUNT);
   const results = matches.map(({ id, commonName, scientificName }) => ({

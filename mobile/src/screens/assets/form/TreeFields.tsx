@@ -5,6 +5,8 @@ import {
   type AttributeKey,
   type UnitSystem,
 } from '@swardline/core';
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
 import { AttributeField } from './AttributeField';
 import { SizeFields } from './SizeFields';
 import { SpeciesField } from './SpeciesField';
@@ -29,14 +31,16 @@ interface TreeFieldsProps {
 
 /** The fields that nearly every tree gets. */
 export function MainTreeFields({ form, unitSystem }: TreeFieldsProps) {
+  const trunkInputRef = useRef<TextInput>(null);
+
   function focusBlankDiameter() {
-    if (form.getValues('attributes.dbhCm') === '') form.setFocus('attributes.dbhCm');
+    if (form.getValues('attributes.dbhCm') === '') trunkInputRef.current?.focus();
   }
 
   return (
     <>
       <SpeciesField form={form} onRecentSelected={focusBlankDiameter} />
-      <SizeFields form={form} unitSystem={unitSystem} />
+      <SizeFields form={form} unitSystem={unitSystem} trunkInputRef={trunkInputRef} />
       <AttributeField form={form} definition={CONDITION} unitSystem={unitSystem} />
       <AttributeField form={form} definition={RISK} unitSystem={unitSystem} />
     </>

@@ -6,7 +6,7 @@ import {
   type AssetFormValues,
   type Placement,
 } from '@swardline/core';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import {
   useAssetDraftActions,
@@ -26,6 +26,7 @@ export function useAssetForm(initialDraft: AssetDraft) {
   const storedDraft = useAssetDrafts().find((draft) => draft.assetId === assetId);
   const photoCount = usePhotoList(assetId).length;
   const [isResumed] = useState(storedDraft !== undefined);
+  const isClosedRef = useRef(false);
   const form: AssetForm = useForm({
     defaultValues: initialDraft.values,
     resolver: zodResolver(createAssetFormSchema(unitSystem, openedVersion)),
@@ -37,17 +38,22 @@ export function useAssetForm(initialDraft: AssetDraft) {
     isResumed ||
     placement !== initialDraft.placement ||
     (!openedVersion && photoCount > 0);
-  const disableGuard = useDiscardGuard(hasChanges, () => removeDraft(assetId));
+  const disableGuard = useDiscardGuard(hasChanges, closeDraft);
+
+  function closeDraft() {
+    isClosedRef.current = true;
+    removeDraft(assetId);
+  }
 
   function setPlacement(nextPlacement: Placement) {
     // A form that is animating out must not recreate its removed draft.
-    if (!navigation.isFocused()) return;
+    if (isClosedRef.current) return;
     storeDraft({ ...initialDraft, placement: nextPlacement, values: form.getValues() });
   }
 
   const storeValues = useEffectEvent(() => setPlacement(placement));
-  const removeUnchangedDraft = useEffectEvent(() => {
-    if (!hasChanges) removeDraft(assetId);
+  const closeUnchangedDraft = useEffectEvent(() => {
+    if (!hasChanges) closeDraft();
   });
 
   useEffect(() => {
@@ -57,15 +63,15 @@ export function useAssetForm(initialDraft: AssetDraft) {
   }, [form, openedVersion]);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => removeUnchangedDraft()),
+    () => navigation.addListener('beforeRemove', () => closeUnchangedDraft()),
     [navigation],
   );
 
   /** Call after a successful save, before navigating away. */
-  function closeDraft() {
+  function finishEditing() {
     disableGuard();
-    removeDraft(assetId);
+    closeDraft();
   }
 
-  return { form, placement, setPlacement, closeDraft };
+  return { form, placement, setPlacement, finishEditing };
 }

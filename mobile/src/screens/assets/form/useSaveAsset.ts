@@ -5,6 +5,7 @@ import {
   type AssetFields,
   type Placement,
 } from '@swardline/core';
+import { shallowEqual } from 'react-redux';
 import type { AssetDraft } from '../../../components/assets/useAssetDrafts';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { usePhotoListActions } from '../../../components/photos/usePhotoList';
@@ -35,7 +36,8 @@ export function useSaveAsset({ assetId, openedVersion, unitSystem }: AssetDraft)
 
   /** An edit that left the pin alone must not undo a move made after the edit began. */
   function resolvePlacement(placement: Placement): Placement {
-    const isUnmoved = placement.lat === openedVersion?.lat && placement.lng === openedVersion.lng;
+    const isUnmoved =
+      openedVersion && shallowEqual(placement, placementSchema.parse(openedVersion));
     return isUnmoved && currentVersion ? placementSchema.parse(currentVersion) : placement;
   }
 
