@@ -8,7 +8,7 @@ import {
   simulateWalk,
 } from '../../../test/support/simulateWalk';
 import { createAreaGeometry } from './areaGeometry';
-import { formatAreaUncertainty, getAreaUncertaintyM2, isTooNarrowForGps } from './areaUncertainty';
+import { formatAreaUncertainty, getAreaUncertaintyM2, isShapeTooNarrow } from './areaUncertainty';
 import { measureArea } from '../geo/measureArea';
 
 test('a tapped area has no uncertainty', () => {
@@ -39,12 +39,12 @@ test.each([
   ['a 50 m figure of eight', false, '0,0 50,50 50,0 0,50'],
 ])('%s is too narrow for 3 m accuracy: %s', (_name, expected, pointsText) => {
   const vertices = parseWalkedVertices(pointsText);
-  expect(isTooNarrowForGps(vertices, measureArea(vertices))).toBe(expected);
+  expect(isShapeTooNarrow(vertices, measureArea(vertices))).toBe(expected);
 });
 
 test('a tapped strip is never too narrow', () => {
   const vertices = parsePositions('0,0 60,0 60,1 0,1');
-  expect(isTooNarrowForGps(vertices, measureArea(vertices))).toBe(false);
+  expect(isShapeTooNarrow(vertices, measureArea(vertices))).toBe(false);
 });
 
 test.each([

@@ -26,17 +26,27 @@ export function formatAreaUncertainty(outline: Outline, unitSystem: UnitSystem):
   return `± ${formatArea(roundedM2, unitSystem)}`;
 }
 
-/** `measurement` is the result of `measureArea(vertices)`. */
-export function isTooNarrowForGps(
+function isWidthTooNarrow(meanWidthM: number, accuracyM: number | null): boolean {
+  return accuracyM !== null && meanWidthM < accuracyM * MIN_WIDTH_TO_ACCURACY_RATIO;
+}
+
+/** True for a walked strip, straight or curved, that is too narrow for the accuracy of its fixes. */
+export function isAreaTooNarrow({
+  areaM2,
+  perimeterM,
+  accuracyM,
+}: Outline & Pick<AreaGeometry, 'areaM2'>): boolean {
+  return isWidthTooNarrow((2 * areaM2) / perimeterM, accuracyM);
+}
+
+/** Also detects a strip whose sides cross. `measurement` is the result of `measureArea(vertices)`. */
+export function isShapeTooNarrow(
   vertices: readonly ShapeVertex[],
   measurement: AreaMeasurement,
 ): boolean {
   const accuracyM = getMeanAccuracyM(vertices);
-  if (accuracyM === null) return false;
-  if (!measurement.ok && measurement.reason !== 'edges_cross') return false;
-  // The mean width also detects a curved strip, but is undefined while edges cross.
-  const widthM = measurement.ok
-    ? (2 * measurement.areaM2) / measurement.perimeterM
-    : getRingWidthM(createRing(vertices)) / 2;
-  return widthM < accuracyM * MIN_WIDTH_TO_ACCURACY_RATIO;
+  if (measurement.ok) return isAreaTooNarrow({ ...measurement, accuracyM });
+  if (measurement.reason !== 'edges_cross') return false;
+  // The width is 0 at a crossing, so its mean is about half its maximum.
+  return isWidthTooNarrow(getRingWidthM(createRing(vertices)) / 2, accuracyM);
 }

@@ -5,8 +5,7 @@ import {
   formatLandArea,
   formatNumber,
   getAuthorName,
-  getShapeVertices,
-  isTooNarrowForGps,
+  isAreaTooNarrow,
   type Area,
 } from '@swardline/core';
 import { Button } from '../../components/Button';
@@ -95,7 +94,7 @@ export function AreaDetailScreen({ navigation, route }: ScreenProps<'AreaDetail'
             value={formatPerimeter(area.perimeterM, unitSystem)}
           />
         </FigureGrid>
-        {isTooNarrowForGps(getShapeVertices(area), { ...area, ok: true }) && <NarrowStripNotice />}
+        {isAreaTooNarrow(area) && <NarrowStripNotice />}
         <Card title="Measurement">
           <DetailRow label="Method" value={METHOD_LABELS[area.method]} />
           {uncertaintyText ? <DetailRow label="Rough GPS error" value={uncertaintyText} /> : null}

@@ -2,9 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   areaFormSchema,
   getColorForLandscapeType,
+  isAreaTooNarrow,
   LANDSCAPE_TYPE_OPTIONS,
   LIMITS,
   type AreaFormValues,
+  type AreaGeometry,
   type LandscapeType,
 } from '@swardline/core';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
@@ -21,10 +23,11 @@ import { usePorts } from '../../device/PortsContext';
 import { useSettings } from '../../store';
 import { ColorField } from './ColorField';
 import { formatAreaSize } from './formatAreaSize';
+import { NarrowStripNotice } from './NarrowStripNotice';
 
 interface AreaFormProps {
   title: string;
-  areaM2: number;
+  geometry: AreaGeometry;
   form: UseFormReturn<AreaFormValues>;
   /** Resolves once the area is stored. A rejection is shown, and the form stays open. */
   onSave: (values: AreaFormValues) => Promise<void>;
@@ -37,7 +40,7 @@ export function useAreaForm({ name, landscapeType, colorHex }: AreaFormValues) {
   });
 }
 
-export function AreaForm({ title, areaM2, form, onSave }: AreaFormProps) {
+export function AreaForm({ title, geometry, form, onSave }: AreaFormProps) {
   const { control, getValues, setValue, handleSubmit } = form;
   const { haptics } = usePorts();
   const { unitSystem } = useSettings();
@@ -67,8 +70,9 @@ export function AreaForm({ title, areaM2, form, onSave }: AreaFormProps) {
     </>
   );
   return (
-    <Screen title={title} subtitle={formatAreaSize(areaM2, unitSystem)} footer={footer}>
+    <Screen title={title} subtitle={formatAreaSize(geometry.areaM2, unitSystem)} footer={footer}>
       <ScreenScrollView>
+        {isAreaTooNarrow(geometry) && <NarrowStripNotice />}
         <Card title="Details">
           <FormTextField
             control={control}

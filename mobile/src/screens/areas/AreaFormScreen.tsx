@@ -51,7 +51,7 @@ function NewAreaForm() {
     navigation.navigate('AreaDetail', { projectId, areaId });
   }
 
-  return <AreaForm title="New area" areaM2={geometry.areaM2} form={form} onSave={saveArea} />;
+  return <AreaForm title="New area" geometry={geometry} form={form} onSave={saveArea} />;
 }
 
 function SavedAreaForm({ area }: { area: Area }) {
@@ -66,7 +66,7 @@ function SavedAreaForm({ area }: { area: Area }) {
     navigation.goBack();
   }
 
-  return <AreaForm title="Edit area" areaM2={area.areaM2} form={form} onSave={saveArea} />;
+  return <AreaForm title="Edit area" geometry={area} form={form} onSave={saveArea} />;
 }
 
 export function AreaFormScreen({ route }: ScreenProps<'AreaForm'>) {

@@ -1,6 +1,6 @@
 import {
   isAtVertexLimit,
-  isTooNarrowForGps,
+  isShapeTooNarrow,
   replaceVertices,
   SHAPE_ERROR_MESSAGES,
   trimShape,
@@ -37,7 +37,7 @@ export function ShapeNotices({ shape }: { shape: ShapeEditing }) {
   const { editor, measurement } = shape;
   const errorReason = measurement.ok ? null : measurement.reason;
   const isTooNarrow = useMemo(
-    () => isTooNarrowForGps(editor.vertices, measurement),
+    () => isShapeTooNarrow(editor.vertices, measurement),
     [editor.vertices, measurement],
   );
   return (

@@ -58,7 +58,7 @@ export class WalkRecorder {
     this.updateState({ isRecording: true, background: null, skipReason: null });
     return this.enqueueTask(async () => {
       this.filter = createWalkFilter(sinceTimestampMs);
-      this.updateState({ background: await this.startTracking().catch(() => 'failed' as const) });
+      this.updateState({ background: await this.updateTracking().catch(() => 'failed' as const) });
       await Promise.all([
         updateDraft({ lastFixTimestampMs: sinceTimestampMs }),
         activeWalk.setProjectId(projectId),
@@ -88,12 +88,15 @@ export class WalkRecorder {
     });
   }
 
-  private async startTracking(): Promise<WalkState['background']> {
+  private async updateTracking(): Promise<WalkState['background']> {
     const { ports, isBackgroundGpsEnabled, userId } = this.options;
-    if (!isBackgroundGpsEnabled) return 'disabled';
-    if ((await ports.backgroundLocation.getPermission()) !== 'granted') return 'denied';
-    await ports.backgroundLocation.startTracking(userId);
-    return 'tracking';
+    const { backgroundLocation } = ports;
+    if (isBackgroundGpsEnabled && (await backgroundLocation.getPermission()) === 'granted') {
+      await backgroundLocation.startTracking(userId);
+      return 'tracking';
+    }
+    await backgroundLocation.stopTracking();
+    return isBackgroundGpsEnabled ? 'denied' : 'disabled';
   }
 
   private async applyStoredFixes(): Promise<void> {
