@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { usePorts } from '../../device/PortsContext';
-import { useProject } from '../../store';
+import { useCurrentUser, useProject } from '../../store';
 import { DraftBanner } from '../DraftBanner';
 import { useActiveWalk } from './useActiveWalk';
 import { useAreaDraft, useAreaDraftActions } from './useAreaDraft';
@@ -10,6 +10,7 @@ export function AreaDraftBanner() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const { backgroundLocation } = usePorts();
+  const userId = useCurrentUser().id;
   const projectId = useProject().id;
   const draft = useAreaDraft();
   const { removeDraft } = useAreaDraftActions();
@@ -17,12 +18,15 @@ export function AreaDraftBanner() {
   const isWalkActive = activeWalk.getProjectId() === projectId;
   if (!isFocused || !draft || (draft.vertices.length === 0 && !isWalkActive)) return null;
 
-  // If a step fails, the draft is offered again or tracking is stopped at the next launch.
+  async function discardWalk() {
+    await backgroundLocation.stopTracking();
+    await activeWalk.setProjectId(null);
+    await backgroundLocation.deleteFixes(userId, Infinity);
+  }
+
   function discardDraft() {
-    const walkSteps = isWalkActive
-      ? [activeWalk.setProjectId(null), backgroundLocation.stopTracking()]
-      : [];
-    void Promise.allSettled([...walkSteps, removeDraft()]);
+    // A draft whose removal fails is offered again at the next launch.
+    void Promise.allSettled(isWalkActive ? [discardWalk(), removeDraft()] : [removeDraft()]);
   }
 
   return (

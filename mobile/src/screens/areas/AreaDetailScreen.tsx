@@ -56,7 +56,7 @@ export function AreaDetailScreen({ navigation, route }: ScreenProps<'AreaDetail'
   }
 
   function showOnMap({ vertices }: Area) {
-    navigation.popTo('ProjectMap', { projectId, focusPosition: vertices[0] });
+    navigation.popTo('ProjectMap', { projectId, focusPositions: [...vertices] });
   }
 
   return (

@@ -15,6 +15,9 @@ import type { Ports, Unsubscribe } from '../../../device/ports';
 import { TaskQueue } from '../../../store/storage/TaskQueue';
 import type { ShapeStore } from '../shape/shapeStore';
 
+/** Limits the fixes that are read again each second while the user stands still. */
+const MAX_BUFFERED_FIX_COUNT = 30;
+
 export interface WalkState {
   isRecording: boolean;
   /** Whether recording continues with the screen off, or why not. Null until known. */
@@ -105,23 +108,27 @@ export class WalkRecorder {
   }
 
   private async applyFixes(fixes: Fix[]): Promise<void> {
-    const { ports, shapeStore, updateDraft, userId } = this.options;
+    const { ports, shapeStore } = this.options;
     const lastVertex = shapeStore.getEditor().vertices.at(-1);
     const { filter, vertices } = filterWalkFixes(this.filter, fixes, lastVertex);
     this.filter = filter;
     this.updateState({ skipReason: filter.skipReason });
-    if (filter.skipReason === 'timeout') void this.pauseRecording();
-    if (vertices.length === 0) return;
+    if (vertices.length > 0) {
+      shapeStore.applyEdit((editor) => vertices.reduce(addVertex, editor));
+      ports.haptics.playTick();
+    }
+    if (filter.skipReason === 'timeout' || isAtVertexLimit(shapeStore.getEditor())) {
+      void this.pauseRecording();
+    }
+    if (vertices.length > 0 || fixes.length >= MAX_BUFFERED_FIX_COUNT) await this.storeProgress();
+  }
 
-    shapeStore.applyEdit((editor) => vertices.reduce(addVertex, editor));
-    ports.haptics.playTick();
-    if (isAtVertexLimit(shapeStore.getEditor())) void this.pauseRecording();
-    await updateDraft({
-      vertices: shapeStore.getEditor().vertices,
-      lastFixTimestampMs: filter.lastTimestampMs,
-    });
-    // A stored fix is deleted only after the vertices that it produced are stored.
-    await ports.backgroundLocation.deleteFixes(userId, filter.lastTimestampMs);
+  /** A background fix is deleted only after the draft that includes it is stored. */
+  private async storeProgress(): Promise<void> {
+    const { ports, shapeStore, updateDraft, userId } = this.options;
+    const lastFixTimestampMs = this.filter.lastTimestampMs;
+    await updateDraft({ vertices: shapeStore.getEditor().vertices, lastFixTimestampMs });
+    await ports.backgroundLocation.deleteFixes(userId, lastFixTimestampMs);
   }
 
   private enqueueTask(task: () => Promise<void>): Promise<void> {
