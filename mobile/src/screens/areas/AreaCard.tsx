@@ -2,6 +2,7 @@ import { LANDSCAPE_TYPE_LABELS, type Area } from '@swardline/core';
 import { ListCard } from '../../components/ListCard';
 import { StatusPill } from '../../components/StatusPill';
 import { useRecordSyncState, useSettings } from '../../store';
+import { AreaOutline } from './AreaOutline';
 import { formatAreaSize } from './formatAreaSize';
 
 const SYNC_PILLS = {
@@ -15,8 +16,7 @@ export function AreaCard({ area, onPress }: { area: Area; onPress?: () => void }
   const syncState = useRecordSyncState('area', area.id);
   return (
     <ListCard
-      icon={{ glyph: 'vector-polygon' }}
-      iconColor={area.colorHex}
+      icon={<AreaOutline vertices={area.vertices} colorHex={area.colorHex} />}
       title={area.name}
       lines={[
         LANDSCAPE_TYPE_LABELS[area.landscapeType],

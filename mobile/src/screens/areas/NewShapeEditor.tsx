@@ -6,7 +6,6 @@ import {
   replaceVertices,
   type Area,
 } from '@swardline/core';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useAreaDraft } from '../../components/areas/useAreaDraft';
@@ -14,7 +13,6 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { useConfirm } from '../../components/ConfirmProvider';
 import { LocationPrompt } from '../../components/location/LocationPrompt';
-import { useLiveFix } from '../../components/location/useLiveFix';
 import { useLocationAccess } from '../../components/location/useLocationAccess';
 import { ProjectMapView } from '../../components/map/ProjectMapView';
 import { Notice } from '../../components/Notice';
@@ -25,6 +23,7 @@ import { spacing } from '../../theme';
 import { ShapeNotices } from './shape/ShapeNotices';
 import { ShapePanel } from './shape/ShapePanel';
 import { useShapeEditing } from './shape/useShapeEditing';
+import { useDraftFocus } from './useDraftFocus';
 import { useDraftSession } from './useDraftSession';
 import { useWalk } from './walk/useWalk';
 import { WalkControls } from './walk/WalkControls';
@@ -33,14 +32,13 @@ export function NewShapeEditor() {
   const navigation = useNavigation();
   const projectId = useProject().id;
   const canWalk = useLocationAccess() === 'granted';
-  const fix = useLiveFix();
   const draft = useAreaDraft();
   const { shapeStore, recorder, storeChanges, errorMessage } = useDraftSession();
   const walk = useWalk(recorder);
   const isWalking = walk.isRecording || (canWalk && draft?.method === 'walk');
   const shape = useShapeEditing(shapeStore, { isOpen: true, canAddByTap: !isWalking });
   const { vertices } = shape.editor;
-  const [initialFocus] = useState({ key: 'draft', positions: vertices });
+  const focus = useDraftFocus(shape, isWalking);
   const requestConfirmation = useConfirm();
   const { runAction } = useAsyncAction();
 
@@ -79,7 +77,7 @@ export function NewShapeEditor() {
     >
       <ProjectMapView
         overlay={shape.overlay}
-        focus={isWalking && fix ? { key: 'walk', positions: [fix] } : initialFocus}
+        focus={focus}
         banner={(vertices.length === 0 || draft?.method === 'walk') && <LocationPrompt />}
         onPress={(press) => !walk.isRecording && shape.handleMapPress(press)}
       />
