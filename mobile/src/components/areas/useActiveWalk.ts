@@ -23,11 +23,14 @@ export function useActiveWalk() {
 /** Android's location service outlives the app, so a launch without an active walk stops it. */
 export function useOrphanedTrackingCleanup() {
   const { backgroundLocation } = usePorts();
-  const activeWalk = useActiveWalk();
+  const { values } = useUserStore();
 
   useEffect(() => {
+    async function stopOrphanedTracking() {
+      if ((await values.loadValue(WALK_PROJECT_ID)) === null)
+        await backgroundLocation.stopTracking();
+    }
     // After a failure the next launch tries again.
-    if (activeWalk.getProjectId() === null)
-      void Promise.allSettled([backgroundLocation.stopTracking()]);
-  }, [activeWalk, backgroundLocation]);
+    void Promise.allSettled([stopOrphanedTracking()]);
+  }, [backgroundLocation, values]);
 }
