@@ -4,7 +4,7 @@ import { createZip, type FileChunks } from '../createZip';
 import { getAreaTable, getOtherAssetTable, getTreeTable } from '../layerTables';
 import type { ProjectData } from '../projectData';
 import { createTimeFormatter } from '../recordColumns';
-import { encodeDbf, findTruncatedValues, MAX_FIELD_BYTES } from './encodeDbf';
+import { encodeDbf, MAX_FIELD_BYTES } from './encodeDbf';
 import { encodePoints, encodePolygons, type ShapeFiles } from './encodeShapes';
 
 const WGS84_WKT =
@@ -23,11 +23,12 @@ function createLayer<Row extends { id: string }>(
   getRowName: (row: Row) => string,
   exportedAt: Date,
 ): Layer {
+  const { dbf, truncatedValues } = encodeDbf(table, exportedAt);
   const { shp, shx } = encodeShapes(table.rows);
   const files = {
     shp: [shp],
     shx: [shx],
-    dbf: encodeDbf(table, exportedAt),
+    dbf,
     prj: [WGS84_WKT],
     cpg: ['UTF-8'],
   };
@@ -38,7 +39,7 @@ function createLayer<Row extends { id: string }>(
       ...table.columns.map(({ exportName, label }) => `  ${exportName.padEnd(12)}${label}`),
       '',
     ],
-    truncationLines: findTruncatedValues(table).map(
+    truncationLines: truncatedValues.map(
       ({ exportName, row }) => `  ${name}.shp: ${exportName} of ${getRowName(row)} (ID ${row.id})`,
     ),
   };

@@ -13,9 +13,9 @@ const DELETION_FLAG_BYTES = 1;
 /** dBASE III has no date-time type. */
 const FIELD_TYPE_CODES = { text: 'C', dateTime: 'C', date: 'D', number: 'N' } as const;
 
-/** These leave room to edit a short or blank value in a GIS. */
+/** Leaves room to edit a short or blank value in a GIS. */
 const MIN_TEXT_BYTES = 20;
-const MIN_NUMBER_BYTES = 9;
+const NUMBER_BYTES = 18;
 
 interface Field<Row> {
   column: LayerColumn<Row>;
@@ -28,13 +28,8 @@ function getFieldBytes<Row>(column: LayerColumn<Row>, rows: readonly Row[]): num
       return 'YYYYMMDD'.length;
     case 'dateTime':
       return 'YYYY-MM-DD HH:mm'.length;
-    case 'number': {
-      const magnitude = rows.reduce(
-        (max, row) => Math.max(max, Math.abs(Number(column.getValue(row)))),
-        0,
-      );
-      return Math.max(MIN_NUMBER_BYTES, `-${magnitude.toFixed(column.decimalCount)}`.length);
-    }
+    case 'number':
+      return NUMBER_BYTES;
     case 'text': {
       const textBytes = rows.reduce(
         (max, row) => Math.max(max, Buffer.byteLength(formatCell(column, row))),
@@ -73,10 +68,14 @@ function encodeDescriptor<Row>({ column, widthBytes }: Field<Row>): Buffer {
   return descriptor;
 }
 
-function formatField<Row>({ column, widthBytes }: Field<Row>, row: Row): string {
-  const text = formatCell(column, row);
-  if (column.type === 'date') return text.replaceAll('-', '');
-  return column.type === 'number' ? text.padStart(widthBytes) : text;
+function writeField<Row>(records: Buffer, offset: number, field: Field<Row>, row: Row): void {
+  const { column, widthBytes } = field;
+  const cellText = formatCell(column, row);
+  if (cellText === '') return;
+  const text = column.type === 'date' ? cellText.replaceAll('-', '') : cellText;
+  const paddingBytes = column.type === 'number' ? Math.max(0, widthBytes - text.length) : 0;
+  // Buffer.write truncates at a UTF-8 character boundary.
+  records.write(text, offset + paddingBytes, widthBytes - paddingBytes);
 }
 
 /** Readers treat a field of spaces as null, and a deletion flag of one space as not deleted. */
@@ -90,34 +89,45 @@ function encodeRecords<Row>(
   for (const row of rows) {
     offset += DELETION_FLAG_BYTES;
     for (const field of fields) {
-      // Buffer.write truncates at a UTF-8 character boundary.
-      records.write(formatField(field, row), offset, field.widthBytes);
+      writeField(records, offset, field, row);
       offset += field.widthBytes;
     }
   }
   return records;
 }
 
-/** Encodes the attribute table of a layer as a dBASE III file with UTF-8 text. */
-export function* encodeDbf<Row>({ rows, columns }: LayerTable<Row>, exportedAt: Date): FileChunks {
-  const fields = columns.map((column) => ({ column, widthBytes: getFieldBytes(column, rows) }));
+function* encodeFile<Row>(
+  fields: Field<Row>[],
+  rows: readonly Row[],
+  exportedAt: Date,
+): FileChunks {
   const recordBytes = fields.reduce(
     (bytes, field) => bytes + field.widthBytes,
     DELETION_FLAG_BYTES,
   );
   yield encodeHeader(fields.length, rows.length, recordBytes, exportedAt);
   yield Buffer.concat([...fields.map(encodeDescriptor), HEADER_TERMINATOR]);
-  for (const chunkRows of splitIntoChunks(rows))
+  for (const chunkRows of splitIntoChunks(rows)) {
     yield encodeRecords(fields, chunkRows, recordBytes);
+  }
   yield FILE_TERMINATOR;
 }
 
-export function findTruncatedValues<Row>({ rows, columns }: LayerTable<Row>) {
-  return columns
-    .filter((column) => column.type === 'text')
-    .flatMap((column) =>
+function findTruncatedValues<Row>(fields: Field<Row>[], rows: readonly Row[]) {
+  return fields
+    .filter((field) => field.widthBytes === MAX_FIELD_BYTES)
+    .flatMap(({ column }) =>
       rows
         .filter((row) => Buffer.byteLength(formatCell(column, row)) > MAX_FIELD_BYTES)
         .map((row) => ({ exportName: column.exportName, row })),
     );
+}
+
+/** Encodes the attribute table of a layer as a dBASE III file with UTF-8 text. */
+export function encodeDbf<Row>({ rows, columns }: LayerTable<Row>, exportedAt: Date) {
+  const fields = columns.map((column) => ({ column, widthBytes: getFieldBytes(column, rows) }));
+  return {
+    dbf: encodeFile(fields, rows, exportedAt),
+    truncatedValues: findTruncatedValues(fields, rows),
+  };
 }

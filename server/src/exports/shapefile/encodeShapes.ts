@@ -67,7 +67,8 @@ function encodeFiles(
 }
 
 function encodePoint(position: LatLng): Buffer {
-  const shape = Buffer.alloc(POINT_HEADER_BYTES + POSITION_BYTES);
+  // Every byte is written below, and a pooled allocation is much faster for a small buffer.
+  const shape = Buffer.allocUnsafe(POINT_HEADER_BYTES + POSITION_BYTES);
   shape.writeInt32LE(POINT_SHAPE_TYPE, 0);
   writePosition(shape, POINT_HEADER_BYTES, position);
   return shape;
