@@ -4,7 +4,6 @@ import { normalizeBearingDeg } from '../geo';
 import {
   convertToDisplayLength,
   convertToStoredLength,
-  getLengthSymbol,
   numberTextSchema,
   type UnitSystem,
 } from '../units';
@@ -13,7 +12,7 @@ import {
 function createDistanceMessage(unitSystem: UnitSystem): string {
   const minDistance = convertToDisplayLength(MIN_THROW_DISTANCE_M, 'm', unitSystem);
   const maxDistance = convertToDisplayLength(MAX_THROW_DISTANCE_M, 'm', unitSystem);
-  return `Enter ${Math.ceil(minDistance * 10) / 10} to ${Math.floor(maxDistance)} ${getLengthSymbol('m', unitSystem)}`;
+  return `Use ${Math.ceil(minDistance * 10) / 10} to ${Math.floor(maxDistance)}`;
 }
 
 /** The fields are named for their parsed values: `distanceM` is typed in the user's units. */

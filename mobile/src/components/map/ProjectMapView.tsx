@@ -40,6 +40,8 @@ interface ProjectMapViewProps {
   focus?: MapFocus;
   /** The asset or area that `overlay` replaces while it is edited. */
   hiddenRecordId?: string;
+  /** Hides pins, clusters and labels, which are drawn above the shapes of `overlay`. */
+  hidesPins?: boolean;
   /** Receives every tap. Without it, a tap opens the asset or area under it. */
   onPress?: (press: MapPress) => void;
   /** Floats below the GPS chip. */
@@ -51,6 +53,7 @@ function SizedMap({
   overlay,
   focus,
   hiddenRecordId,
+  hidesPins,
   onPress,
   banner,
 }: ProjectMapViewProps & { size: MapSize }) {
@@ -73,7 +76,7 @@ function SizedMap({
     userPosition: fix,
     focus,
   });
-  const scene = useProjectScene(assetChunks, areas, viewport, hiddenRecordId);
+  const scene = useProjectScene(assetChunks, areas, viewport, { hiddenRecordId, hidesPins });
   const markers = useMemo(
     () => getVisibleOverlayMarkers(overlay?.markers ?? [], viewport),
     [overlay?.markers, viewport],

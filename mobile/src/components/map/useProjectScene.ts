@@ -12,14 +12,16 @@ export function useProjectScene(
   assetChunks: readonly Chunk<'asset'>[],
   areas: readonly Area[],
   viewport: MapViewport,
-  hiddenRecordId: string | undefined,
+  { hiddenRecordId, hidesPins }: { hiddenRecordId?: string; hidesPins?: boolean },
 ) {
   return useMemo(() => {
+    const visibleAreas = getVisibleAreas(areas, viewport).filter(({ id }) => id !== hiddenRecordId);
+    if (hidesPins) return { pins: [], clusters: [], labels: [], visibleAreas };
+
     const { pins, clusters } = getAssetMarkers(getAssetIndex(assetChunks), viewport);
     const markers = { clusters, pins: pins.filter((pin) => pin.key !== hiddenRecordId) };
-    const visibleAreas = getVisibleAreas(areas, viewport).filter(({ id }) => id !== hiddenRecordId);
     return { ...markers, visibleAreas, labels: layOutLabels(markers, visibleAreas, viewport) };
-  }, [assetChunks, areas, viewport, hiddenRecordId]);
+  }, [assetChunks, areas, viewport, hiddenRecordId, hidesPins]);
 }
 
 export type ProjectScene = ReturnType<typeof useProjectScene>;

@@ -1,5 +1,6 @@
 import type { Placement } from '@swardline/core';
 import { useEffect } from 'react';
+import { AreaDraftBanner } from '../../components/areas/AreaDraftBanner';
 import { AssetDraftBanner } from '../../components/assets/AssetDraftBanner';
 import { LocationPrompt } from '../../components/location/LocationPrompt';
 import { ProjectMapView } from '../../components/map/ProjectMapView';
@@ -36,6 +37,7 @@ export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'
         <>
           <LocationPrompt />
           <AssetDraftBanner />
+          <AreaDraftBanner />
           <ProjectStatusBanner />
         </>
       )}

@@ -24,7 +24,7 @@ const MarkerView = memo(function MarkerView({ marker, x, y, onPress }: MarkerVie
       aria-label={marker.label}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => onPress(marker.position)}
-      style={[styles.marker, { left: x, top: y }]}
+      style={[styles.marker, { transform: [{ translateX: x }, { translateY: y }] }]}
     >
       {marker.kind === 'cluster' ? <ClusterBadge count={marker.count} /> : <Pin variant={marker} />}
     </View>
