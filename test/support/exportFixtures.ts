@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { LIMITS, type ExportFormat, type RecordKind } from '@swardline/core';
 import { beforeEach, expect } from 'vitest';
+import { createAreaInput, createMeterInput, createTreeInput } from '../fakes/recordInputs';
 import { IS_GDAL_INSTALLED } from './gdal';
 import { parsePositions } from './simulateWalk';
 import { createTestFirm } from './testFirm';
@@ -10,25 +11,17 @@ import { createTestFirm } from './testFirm';
 const MISSING_GDAL_NOTE = 'GDAL (ogr2ogr) is not installed, so exports are not read back';
 
 const DEFAULT_FIELDS = {
-  asset: { type: 'tree', label: 'T-0001', lat: 33.6846, lng: -117.8265, placeMethod: 'tap' },
-  area: {
-    name: 'Front lawn',
-    landscapeType: 'turf',
-    colorHex: '#43A047',
-    method: 'tap',
-    vertices: parsePositions('0,0 30,0 30,20 0,20'),
-    areaM2: 600,
-    perimeterM: 100,
-  },
-  meter: { label: 'North meter', unit: 'gallons', multiplier: 10 },
+  asset: createTreeInput(),
+  area: { ...createAreaInput(), vertices: parsePositions('0,0 30,0 30,20 0,20') },
+  meter: { ...createMeterInput(), multiplier: 10 },
   maintenance: { date: '2024-03-01', action: 'Pruned' },
 };
 
 export function createChange(kind: RecordKind, fields = {}) {
   const record = {
+    ...DEFAULT_FIELDS[kind],
     id: randomUUID(),
     updatedAt: '2024-07-01T03:30:00.000Z',
-    ...DEFAULT_FIELDS[kind],
     ...fields,
   };
   return { kind, record, baseUpdatedAt: null };

@@ -76,6 +76,7 @@ export function NewShapeEditor() {
       }
     >
       <ProjectMapView
+        hidesPins
         overlay={shape.overlay}
         focus={focus}
         banner={(vertices.length === 0 || draft?.method === 'walk') && <LocationPrompt />}

@@ -50,6 +50,7 @@ export function SavedShapeEditor({ area }: { area: Area }) {
   return (
     <Screen title="Edit shape" subtitle={area.name}>
       <ProjectMapView
+        hidesPins
         overlay={shape.overlay}
         focus={focus}
         hiddenRecordId={area.id}
