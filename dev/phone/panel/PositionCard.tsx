@@ -1,4 +1,4 @@
-import { getDestination, latLngSchema, type LatLng } from '@swardline/core';
+import { formatPosition, getDestination, latLngSchema, type LatLng } from '@swardline/core';
 import { AppText } from '@swardline/mobile/src/components/AppText';
 import { Button } from '@swardline/mobile/src/components/Button';
 import { ButtonRow } from '@swardline/mobile/src/components/ButtonRow';
@@ -39,7 +39,7 @@ function parsePosition(text: string): LatLng | undefined {
 
 export function PositionCard({ simulator, state }: SimulatorCardProps) {
   const [typedText, setTypedText] = useState<string | null>(null);
-  const text = typedText ?? `${state.position.lat.toFixed(6)}, ${state.position.lng.toFixed(6)}`;
+  const text = typedText ?? formatPosition(state.position);
 
   function setPosition(position: LatLng) {
     setTypedText(null);

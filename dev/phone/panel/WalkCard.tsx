@@ -1,4 +1,4 @@
-import { createLocalProjection, type LatLng } from '@swardline/core';
+import { createLocalProjection } from '@swardline/core';
 import { AppText } from '@swardline/mobile/src/components/AppText';
 import { Button } from '@swardline/mobile/src/components/Button';
 import { ButtonRow } from '@swardline/mobile/src/components/ButtonRow';
@@ -16,7 +16,7 @@ const OVERSHOOT_WAYPOINTS = [...LAWN_WAYPOINTS.slice(0, -1), { x: 1, y: 2 }, { x
 
 export function WalkCard({ simulator, state }: SimulatorCardProps) {
   function startWalk(waypoints: typeof LAWN_WAYPOINTS) {
-    const route: LatLng[] = waypoints.map(createLocalProjection(state.position).unproject);
+    const route = waypoints.map(createLocalProjection(state.position).unproject);
     simulator.setState({ route });
   }
 

@@ -21,8 +21,8 @@ export const previewPorts: Ports = {
   datePicker: { DatePicker },
   files,
   haptics: {
-    playTick: () => addUsage('hapticCount', 1),
-    playSuccess: () => addUsage('hapticCount', 1),
+    playTick: () => {},
+    playSuccess: () => {},
   },
   ids: { createUuid: () => crypto.randomUUID() },
   keepAwake: {

@@ -53,7 +53,6 @@ export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
 export interface DeviceUsage {
   gpsWatchCount: number;
   wakeLockCount: number;
-  hapticCount: number;
 }
 
 export interface SimulatorControls {

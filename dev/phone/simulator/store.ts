@@ -12,7 +12,7 @@ let state: SimulatorState = {
   ...DEFAULT_SIMULATOR_STATE,
   ...JSON.parse(localStorage.getItem(SIMULATOR_STORAGE_KEY) ?? '{}'),
 };
-let usage: DeviceUsage = { gpsWatchCount: 0, wakeLockCount: 0, hapticCount: 0 };
+let usage: DeviceUsage = { gpsWatchCount: 0, wakeLockCount: 0 };
 
 function notifyListeners() {
   for (const listener of [...listeners]) listener();

@@ -1,5 +1,5 @@
 import { fixSchema, type Fix } from '@swardline/core';
-import { createSerialQueue } from './createSerialQueue';
+import { TaskQueue } from '../store/storage/TaskQueue';
 import type { StoragePort } from './ports';
 
 /** One key per minute bounds the size of each write, however long the walk is. */
@@ -18,7 +18,7 @@ function parseBucket(json: string | null): Fix[] {
 /** Persists background fixes until the app consumes them. Needs no React tree or store. */
 export function createFixBuffer(storage: StoragePort) {
   // Append and delete both read, modify and write a bucket, so they must not interleave.
-  const enqueueOperation = createSerialQueue();
+  const queue = new TaskQueue();
 
   async function readBuckets(userId: string) {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(getKeyPrefix(userId)));
@@ -27,7 +27,7 @@ export function createFixBuffer(storage: StoragePort) {
   }
 
   function appendFixes(userId: string, fixes: Fix[]): Promise<void> {
-    return enqueueOperation(async () => {
+    return queue.runTask(async () => {
       const [firstFix] = fixes;
       if (!firstFix) return;
       const key = getKeyPrefix(userId) + Math.floor(firstFix.timestampMs / BUCKET_DURATION_MS);
@@ -37,12 +37,12 @@ export function createFixBuffer(storage: StoragePort) {
   }
 
   async function readFixes(userId: string): Promise<Fix[]> {
-    const buckets = await enqueueOperation(() => readBuckets(userId));
+    const buckets = await queue.runTask(() => readBuckets(userId));
     return buckets.flatMap((bucket) => bucket.fixes);
   }
 
   function deleteFixes(userId: string, throughTimestampMs: number): Promise<void> {
-    return enqueueOperation(async () => {
+    return queue.runTask(async () => {
       for (const { key, fixes } of await readBuckets(userId)) {
         const laterFixes = fixes.filter((fix) => fix.timestampMs > throughTimestampMs);
         if (laterFixes.length === 0) {

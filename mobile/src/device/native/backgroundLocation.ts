@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { colors } from '@swardline/core';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { createSerialQueue } from '../createSerialQueue';
+import { TaskQueue } from '../../store/storage/TaskQueue';
 import { createFixBuffer } from '../fixBuffer';
 import type { BackgroundLocationPort } from '../ports';
 import { convertPermission } from './convertPermission';
@@ -46,13 +46,13 @@ async function stopTracking() {
 }
 
 // A stop that overtook a pending start would leave the GPS running.
-const enqueueOperation = createSerialQueue();
+const queue = new TaskQueue();
 
 export const backgroundLocation: BackgroundLocationPort = {
   getPermission: () => Location.getBackgroundPermissionsAsync().then(convertPermission),
   requestPermission: () => Location.requestBackgroundPermissionsAsync().then(convertPermission),
-  startTracking: (userId) => enqueueOperation(() => startTracking(userId)),
-  stopTracking: () => enqueueOperation(stopTracking),
+  startTracking: (userId) => queue.runTask(() => startTracking(userId)),
+  stopTracking: () => queue.runTask(stopTracking),
   readFixes,
   deleteFixes,
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { createSerialQueue } from '../createSerialQueue';
+import { TaskQueue } from '../../store/storage/TaskQueue';
 import type { FileDownload, FilesPort, TemporaryImage } from '../ports';
 import { encodeJpeg } from './encodeJpeg';
 
@@ -48,10 +48,10 @@ async function downloadFile(download: FileDownload) {
 }
 
 // Decoding several full-size photos at once can exhaust the app's memory.
-const enqueueImport = createSerialQueue();
+const importQueue = new TaskQueue();
 
 export const files: FilesPort = {
-  importPhoto: (image, path) => enqueueImport(() => importPhoto(image, path)),
+  importPhoto: (image, path) => importQueue.runTask(() => importPhoto(image, path)),
   async getFileUri(path) {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;
