@@ -1,4 +1,9 @@
-import { ASSET_TYPE_INFO, assetTypeColors, type TaggedRecord } from '@swardline/core';
+import {
+  ASSET_TYPE_INFO,
+  assetTypeColors,
+  formatDateTime,
+  type TaggedRecord,
+} from '@swardline/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -25,11 +30,18 @@ function getTileProps({ kind, record }: TaggedRecord): { icon: IconName; color: 
 interface RecordHeaderProps {
   taggedRecord: TaggedRecord;
   title: string;
-  subtitle?: string;
+  timestamp: string;
+  projectName?: string;
   pill?: ReactNode;
 }
 
-export function RecordHeader({ taggedRecord, title, subtitle, pill }: RecordHeaderProps) {
+export function RecordHeader({
+  taggedRecord,
+  title,
+  timestamp,
+  projectName,
+  pill,
+}: RecordHeaderProps) {
   return (
     <View style={styles.row}>
       <IconTile {...getTileProps(taggedRecord)} size={40} />
@@ -38,9 +50,10 @@ export function RecordHeader({ taggedRecord, title, subtitle, pill }: RecordHead
           <AppText variant="bodyStrong" numberOfLines={3}>
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="detail" numberOfLines={2}>
-              {subtitle}
+          <AppText variant="detail">{formatDateTime(new Date(timestamp))}</AppText>
+          {projectName ? (
+            <AppText variant="detail" numberOfLines={1}>
+              {projectName}
             </AppText>
           ) : null}
         </View>

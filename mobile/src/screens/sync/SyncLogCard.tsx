@@ -1,6 +1,5 @@
 import {
   canDeleteRecord,
-  formatDateTime,
   getRecordName,
   type SyncLogEntry,
   type TaggedRecord,
@@ -11,8 +10,7 @@ import { useConfirm } from '../../components/ConfirmProvider';
 import { Notice } from '../../components/Notice';
 import { StatusPill } from '../../components/StatusPill';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useCurrentUser, useRecord } from '../../store';
-import { hasSameContent } from '../../store/records/entryTransitions';
+import { hasSameContent, useCurrentUser, useRecord } from '../../store';
 import { DifferenceTable } from './DifferenceTable';
 import { RecordHeader } from './RecordHeader';
 
@@ -52,7 +50,7 @@ export function SyncLogCard({ entry, onRestore }: SyncLogCardProps) {
       <RecordHeader
         taggedRecord={taggedRecord}
         title={name}
-        subtitle={formatDateTime(new Date(loggedAt))}
+        timestamp={loggedAt}
         pill={isRestored && <StatusPill label="Restored" tone="success" />}
       />
       <DifferenceTable entry={entry} />

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useSyncActions, useSyncStatus, type UnsentItem } from '../../store';
 import { spacing, tones } from '../../theme';
-import { describeProgress, describeSyncStatus } from './describeSyncStatus';
+import { canRetryAll, describeProgress, describeSyncStatus } from './describeSyncStatus';
 
 interface SyncStatusCardProps {
   items: readonly UnsentItem[];
@@ -22,7 +22,6 @@ export function SyncStatusCard({ items, projectId }: SyncStatusCardProps) {
   const { runAction, errorMessage } = useAsyncAction();
   const { title, detail, icon, tone } = describeSyncStatus(status, items);
   const { progress, isRunning } = status;
-  const canRetry = items.some((item) => item.state === 'failed' || status.errorMessage !== null);
 
   return (
     <Card>
@@ -33,7 +32,7 @@ export function SyncStatusCard({ items, projectId }: SyncStatusCardProps) {
           <AppText variant="detail">{detail}</AppText>
         </View>
       </View>
-      {progress && progress.totalCount > 0 && (
+      {progress && progress.completedCount < progress.totalCount && (
         <>
           <AppText variant="label" isNumeric>
             {describeProgress(progress)}
@@ -45,7 +44,7 @@ export function SyncStatusCard({ items, projectId }: SyncStatusCardProps) {
         </>
       )}
       {errorMessage !== null && <Notice tone="danger" message={errorMessage} />}
-      {canRetry ? (
+      {canRetryAll(status, items) ? (
         <Button
           label="Retry all"
           icon="refresh-outline"

@@ -61,7 +61,8 @@ export function UnsentItemCard({ item, projectName, isProjectRemoved }: UnsentIt
       <RecordHeader
         taggedRecord={item.entry}
         title={item.entry.record.deleted ? `${item.name} (deleted)` : item.name}
-        subtitle={projectName}
+        timestamp={item.entry.record.updatedAt}
+        projectName={projectName}
         pill={<StatusPill {...pill} />}
       />
       {item.reason !== null && (
@@ -73,7 +74,7 @@ export function UnsentItemCard({ item, projectName, isProjectRemoved }: UnsentIt
       {hasActions && (
         <ButtonRow>
           <Button {...getButtonProps('Discard')} variant="danger" onPress={confirmDiscard} />
-          {isFailed && openRecord && (
+          {openRecord && (
             <Button {...getButtonProps('Open')} variant="secondary" onPress={openRecord} />
           )}
           {isFailed && (

@@ -28,11 +28,22 @@ function describeCounts(items: readonly UnsentItem[]): string {
     .join(', ');
 }
 
+/** The last run's error is out of date once the next run makes progress. */
+function getCurrentErrorMessage({ isOnline, progress, errorMessage }: SyncStatus): string | null {
+  return isOnline && progress === null ? errorMessage : null;
+}
+
+export function canRetryAll(status: SyncStatus, items: readonly UnsentItem[]): boolean {
+  const hasRunFailed = getCurrentErrorMessage(status) !== null;
+  return (hasRunFailed && items.length > 0) || items.some((item) => item.state === 'failed');
+}
+
 export function describeSyncStatus(
   status: SyncStatus,
   items: readonly UnsentItem[],
 ): SyncDescription {
   const counts = describeCounts(items);
+  const errorMessage = getCurrentErrorMessage(status);
   if (!status.isOnline) {
     return {
       title: counts || 'Nothing to send',
@@ -41,10 +52,10 @@ export function describeSyncStatus(
       tone: 'neutral',
     };
   }
-  if (status.errorMessage !== null && status.progress === null) {
+  if (errorMessage !== null) {
     return {
       title: counts || 'Could not sync',
-      detail: status.errorMessage,
+      detail: errorMessage,
       icon: 'warning-outline',
       tone: 'warning',
     };
