@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient } from '@swardline/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { createMemoryTokenStore } from '../../dev/memoryTokenStore';
 import { createJpeg } from '../fakes/createJpeg';
 import { startFakeServer } from '../fakes/fakeServer';
 import { createReadingInput, createTreeInput } from '../fakes/recordInputs';
-import { createMemoryTokenStore, createTestFirm, TEST_PROJECT } from '../support/testFirm';
+import { createTestFirm, TEST_PROJECT } from '../support/testFirm';
 import { startTestServer } from '../support/testServer';
 
 /** `createMember` signs in a field worker who belongs to one of two new projects. */

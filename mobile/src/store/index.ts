@@ -26,13 +26,11 @@ export {
 export { useSettings, useUpdateSettings } from './hooks/useSettings';
 export { useSyncActions, useSyncStatus, useUnsentItems } from './hooks/useSync';
 export { useSyncLog } from './hooks/useSyncLog';
-export { draftPhotoSchema, type DraftPhoto, type PhotoParent } from './photos';
-export type { RecordInput } from './records/editRecords';
+export { draftPhotoSchema, type DraftPhoto } from './photos';
 export { hasSameContent } from './records/entryTransitions';
-export { getSyncState, type Chunk, type RecordEntry, type SyncState } from './records/recordEntry';
+export type { Chunk, RecordEntry } from './records/recordEntry';
 export type { DeletedParent } from './slices/projects';
 export type { Settings } from './slices/settings';
 export type { SyncProgress, SyncStatus } from './slices/syncStatus';
-export type { LocalValueDefinition } from './storage/ValueStore';
 export { StoreProvider, useAuth, useCurrentUser } from './StoreProvider';
 export { getErrorMessage } from './UserFacingError';
