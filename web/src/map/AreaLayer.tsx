@@ -17,7 +17,7 @@ export function AreaLayer({ areas, hiddenId }: { areas: readonly Area[]; hiddenI
   const source = useVectorSource({
     zIndex: Z_INDEXES.areas,
     declutter: true,
-    // Larger areas are drawn first, so that a bed inside a lawn stays clickable.
+    // Larger areas are drawn first, so that a bed inside a lawn stays visible.
     renderOrder: (first, second) => second.get('area').areaM2 - first.get('area').areaM2,
   });
 

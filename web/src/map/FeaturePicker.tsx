@@ -3,7 +3,6 @@ import {
   getAssetName,
   getAssetSummary,
   getDistanceM,
-  type Area,
   type Asset,
 } from '@swardline/core';
 import { unByKey } from 'ol/Observable';
@@ -11,6 +10,7 @@ import { useEffect, useState } from 'react';
 import { Button } from '../components/Button';
 import { DataTable } from '../components/DataTable';
 import { Dialog } from '../components/Dialog';
+import { findAreaAt, findAssetsAt } from './hitTest';
 import { useMap } from './MapProvider';
 import { useMapClick } from './useMapClick';
 import { fitPositions, getZoom, MAX_ZOOM } from './viewport';
@@ -18,7 +18,6 @@ import { fitPositions, getZoom, MAX_ZOOM } from './viewport';
 /** Zooming cannot separate pins that are closer together than this. */
 const COINCIDENT_DISTANCE_M = 0.5;
 const MAX_ZOOM_STEP = 3;
-const HIT_TOLERANCE_PX = 4;
 
 export interface Selection {
   kind: 'asset' | 'area';
@@ -47,20 +46,17 @@ export function FeaturePicker({ onSelect }: { onSelect: (selection: Selection) =
   }
 
   useMapClick((coordinate) => {
-    const feature = map
-      .getFeaturesAtPixel(map.getPixelFromCoordinate(coordinate), {
-        hitTolerance: HIT_TOLERANCE_PX,
-      })
-      .find((candidate) => candidate.get('assets') ?? candidate.get('area'));
-    const area: Area | undefined = feature?.get('area');
-    if (area) onSelect({ kind: 'area', id: area.id });
-    else openCluster(feature?.get('assets') ?? []);
+    const assets = findAssetsAt(map, coordinate);
+    const area = findAreaAt(map, coordinate);
+    if (assets) openCluster(assets);
+    else if (area) onSelect({ kind: 'area', id: area.id });
   });
 
   useEffect(() => {
     const style = map.getViewport()?.style;
-    const listenerKey = map.on('pointermove', ({ dragging, pixel }) => {
-      style?.setProperty('cursor', !dragging && map.hasFeatureAtPixel(pixel) ? 'pointer' : 'grab');
+    const listenerKey = map.on('pointermove', ({ coordinate }) => {
+      const hoveredItem = findAssetsAt(map, coordinate) ?? findAreaAt(map, coordinate);
+      style?.setProperty('cursor', hoveredItem ? 'pointer' : 'grab');
     });
     return () => {
       unByKey(listenerKey);

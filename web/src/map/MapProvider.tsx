@@ -2,6 +2,7 @@ import Attribution from 'ol/control/Attribution';
 import { defaults as createDefaultInteractions } from 'ol/interaction/defaults';
 import type BaseLayer from 'ol/layer/Base';
 import OlMap from 'ol/Map';
+import { EXTENT as WORLD_EXTENT } from 'ol/proj/epsg3857';
 import View from 'ol/View';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { useRequiredContext } from '../useRequiredContext';
@@ -11,7 +12,13 @@ const MapContext = createContext<OlMap | null>(null);
 
 function createMap(): OlMap {
   return new OlMap({
-    view: new View({ center: [0, 0], zoom: 2, maxZoom: MAX_ZOOM, enableRotation: false }),
+    view: new View({
+      center: [0, 0],
+      zoom: 2,
+      maxZoom: MAX_ZOOM,
+      enableRotation: false,
+      extent: WORLD_EXTENT,
+    }),
     controls: [new Attribution({ collapsible: false })],
     // Two vertices placed in quick succession would count as a double click.
     interactions: createDefaultInteractions({ doubleClickZoom: false }),

@@ -1,11 +1,13 @@
 import type { AssetType, LatLng } from '@swardline/core';
+import Collection from 'ol/Collection';
 import Feature from 'ol/Feature';
 import Point from 'ol/geom/Point';
-import Translate from 'ol/interaction/Translate';
+import Modify from 'ol/interaction/Modify';
 import { useEffect, useEffectEvent } from 'react';
 import { convertToCoordinate, convertToPosition } from './coordinates';
 import { getPinStyle, SELECTION_RING_STYLE } from './featureStyles';
 import { useMap, Z_INDEXES } from './MapProvider';
+import { PIN_SIZE_PX } from './pinImages';
 import { useVectorSource } from './useVectorSource';
 import { revealPositions } from './viewport';
 
@@ -33,15 +35,17 @@ export function SelectedPin({ type, position: { lat, lng }, onDragEnd }: Selecte
     pin.setStyle([SELECTION_RING_STYLE, getPinStyle(type)]);
     source.addFeature(pin);
 
-    const translate = new Translate({ filter: (feature) => feature === pin });
-    const initialRevision = point.getRevision();
-    translate.on('translateend', () => {
-      if (point.getRevision() !== initialRevision) reportDragEnd(point);
+    const modify = new Modify({
+      features: new Collection([pin]),
+      pixelTolerance: PIN_SIZE_PX,
+      snapToPointer: false,
+      style: [],
     });
-    if (isDraggable) map.addInteraction(translate);
+    modify.on('modifyend', () => reportDragEnd(point));
+    if (isDraggable) map.addInteraction(modify);
 
     return () => {
-      map.removeInteraction(translate);
+      map.removeInteraction(modify);
       source.clear();
     };
   }, [map, source, type, lat, lng, isDraggable]);

@@ -9,6 +9,7 @@ const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const ANGLE = new RegExp(
   String.raw`^([-−+]?)${NUMBER}(?:°\s*(?:${NUMBER}['′’]\s*(?:${NUMBER}["″”])?)?)?\s*([NSEW]?)$`,
 );
+const SINGLE_NUMBER = new RegExp(`^[-−+]?${NUMBER}$`);
 const SEPARATOR = /\s*[,;]\s*|\s+/g;
 
 /** `hemispheres` holds the positive and the negative letter: "NS" or "EW". */
@@ -27,6 +28,7 @@ function parseAngleDeg(text: string, hemispheres: string): number | null {
 /** A comma can be a separator or a decimal mark, so every possible split is tried. */
 function getInterpretations(text: string): LatLng[] {
   const pairText = text.replace(/[()]/g, '').trim().toUpperCase();
+  if (SINGLE_NUMBER.test(pairText)) return [];
   return [...pairText.matchAll(SEPARATOR)].flatMap((separator) => {
     const lat = parseAngleDeg(pairText.slice(0, separator.index), 'NS');
     const lng = parseAngleDeg(pairText.slice(separator.index + separator[0].length), 'EW');
