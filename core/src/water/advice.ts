@@ -18,6 +18,8 @@ export interface Advice {
   badge: Badge;
   headline: string;
   secondLine: string | null;
+  /** The label of `usedToDate`. */
+  usedLabel: string;
   /** What the figures rest on. Empty when there is no projection. */
   footnote: string;
 }
@@ -60,41 +62,42 @@ function describeCatchUp({ month, catchUpPct, adjustPct }: MonthForecast): strin
   return `To finish ${monthName} on budget at the current pace, cut ${catchUpPct}%`;
 }
 
-function describeBasis({ basis, projected }: MonthForecast, timeZone: string): string | null {
-  if (projected === null) return null;
+function describeBasis({ basis, projected }: MonthForecast, timeZone: string): string {
+  if (projected === null) return '';
   if (!basis) return 'From less than a day of readings (rough).';
   const text = `From the ${formatDuration(basis.durationMs)} since ${formatProjectDay(basis.startMs, timeZone)}`;
   return basis.durationMs < MIN_RELIABLE_BASIS_MS ? `${text} (rough).` : `${text}.`;
 }
 
-/** `usedToDate` omits the days before the month's first reading, which the budget still pays for. */
-function describeUncountedUsage(
+/** `usedToDate` omits the days before the month's first reading, which count against the budget. */
+function describeFigures(
   forecast: MonthForecast,
   unit: MeterUnit,
   timeZone: string,
-): string | null {
-  const { dayOfMonth } = getProjectDay(forecast.firstReadAtMs, timeZone);
-  if (dayOfMonth === 1 || forecast.estimatedToDate <= forecast.usedToDate) return null;
-  const monthName = formatMonthName(forecast.month);
-  const estimateText = formatVolume(forecast.estimatedToDate, unit);
-  return `Use is counted from ${dayOfMonth} ${monthName}. Since 1 ${monthName} it is about ${estimateText}.`;
+): Pick<Advice, 'usedLabel' | 'footnote'> {
+  const { month, firstReadAtMs, usedToDate, estimatedToDate } = forecast;
+  const basisText = describeBasis(forecast, timeZone);
+  const { dayOfMonth } = getProjectDay(firstReadAtMs, timeZone);
+  if (dayOfMonth === 1 || !forecast.pace || estimatedToDate <= usedToDate)
+    return { usedLabel: 'Used', footnote: basisText };
+
+  const monthName = formatMonthName(month);
+  const estimateText = `Use since 1 ${monthName} is about ${formatVolume(estimatedToDate, unit)}.`;
+  return {
+    usedLabel: `Used since ${dayOfMonth} ${monthName}`,
+    footnote: `${basisText} ${estimateText}`.trim(),
+  };
 }
 
 export function getAdvice(forecast: MonthForecast, unit: MeterUnit, timeZone: string): Advice {
   const statusLine = describeStatus(forecast);
   const catchUpLine = describeCatchUp(forecast);
-  const badge = getBudgetBadge(forecast);
-  const footnote = [
-    describeBasis(forecast, timeZone),
-    describeUncountedUsage(forecast, unit, timeZone),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const details = { badge: getBudgetBadge(forecast), ...describeFigures(forecast, unit, timeZone) };
 
   if (isRunningHigh(forecast) && catchUpLine && forecast.projectedAtPace !== null) {
     const totalText = formatVolume(forecast.projectedAtPace, unit);
     const secondLine = `${statusLine} on average, but the current pace ends the month at ${totalText}`;
-    return { badge, headline: catchUpLine, secondLine, footnote };
+    return { ...details, headline: catchUpLine, secondLine };
   }
-  return { badge, headline: statusLine, secondLine: catchUpLine, footnote };
+  return { ...details, headline: statusLine, secondLine: catchUpLine };
 }

@@ -71,7 +71,11 @@ export function checkReading(
     const deviationText = describeDeviation(interval, context);
     if (!deviationText) return null;
     const usageText = formatIntervalUsage(interval, meter.unit, unitSystem);
-    return `From ${describeReading(earlier)} to ${describeReading(later)} is ${usageText}. ${deviationText}`;
+    const neighborText =
+      later === reading
+        ? `The previous reading is ${describeReading(earlier)}`
+        : `The next reading is ${describeReading(later)}`;
+    return `That means ${usageText}. ${deviationText}\n\n${neighborText}.`;
   }
 
   if (previous && isUnconfirmedDecrease(previous, reading)) return { kind: 'lower', previous };

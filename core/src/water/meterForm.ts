@@ -14,8 +14,7 @@ import { formatVolume, TYPED_DECIMAL_COUNT } from './volume';
 
 const EXAMPLE_VOLUME = 100;
 
-export const MULTIPLIER_HINT =
-  'What one step of the dial is worth. For a dial marked ×100, enter 100.';
+export const MULTIPLIER_HINT = 'For a dial marked ×100, enter 100.';
 
 const multiplierTextSchema = numberTextSchema.pipe(
   z

@@ -33,6 +33,7 @@ describe('summarizeMeters', () => {
     const summaries = summarizeSite({
       within: { 8: 0, 15: 5600 },
       unread: {},
+      withinWithLeak: { 1: 0, 8: 700, 15: 3500 },
       atRisk: { 8: 0, 15: 6650 },
       runningHigh: { 1: 0, 10: 1000, 15: 10_000 },
       over: { 8: 0, 15: 8400 },
@@ -42,6 +43,7 @@ describe('summarizeMeters', () => {
       'wellOver',
       'over',
       'runningHigh',
+      'withinWithLeak',
       'atRisk',
       'unread',
       'within',

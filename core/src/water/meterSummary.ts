@@ -3,7 +3,7 @@ import { formatAge } from '../units';
 import { getBudgetBadge, isRunningHigh, type Badge } from './advice';
 import { sortReadings } from './intervals';
 import { getDayStartMs, getMonthRange, type ProjectDay } from './projectTime';
-import { getHistoryEntry, type IntervalNote } from './readingHistory';
+import { getHistoryEntry, INTERVAL_NOTES, type IntervalNote } from './readingHistory';
 import { forecastMonth, type MonthForecast } from './recommend';
 import { formatDialValue } from './volume';
 
@@ -25,10 +25,11 @@ const compareLabels = new Intl.Collator('en', { numeric: true }).compare;
 
 const UNREAD_BADGE: Badge = { label: 'No reading this month', tone: 'neutral' };
 
-type Severity = BudgetStatus | 'running_high' | 'unread';
+type Severity = BudgetStatus | 'running_high' | 'leak' | 'unread';
 const SEVERITY_ORDER: Severity[] = [
   'over',
   'running_high',
+  'leak',
   'at_risk',
   'unread',
   'no_budget',
@@ -36,14 +37,16 @@ const SEVERITY_ORDER: Severity[] = [
   'within',
 ];
 
-function getSeverityIndex({ forecast }: MeterSummary): number {
-  if (!forecast) return SEVERITY_ORDER.indexOf('unread');
-  return SEVERITY_ORDER.indexOf(isRunningHigh(forecast) ? 'running_high' : forecast.status);
+function getSeverity({ forecast, note }: MeterSummary): Severity {
+  if (forecast?.status === 'over') return 'over';
+  if (forecast && isRunningHigh(forecast)) return 'running_high';
+  if (note === INTERVAL_NOTES.leak) return 'leak';
+  return forecast?.status ?? 'unread';
 }
 
 function compareWorstFirst(first: MeterSummary, second: MeterSummary): number {
   return (
-    getSeverityIndex(first) - getSeverityIndex(second) ||
+    SEVERITY_ORDER.indexOf(getSeverity(first)) - SEVERITY_ORDER.indexOf(getSeverity(second)) ||
     (second.forecast?.adjustPct ?? 0) - (first.forecast?.adjustPct ?? 0) ||
     (second.forecast?.catchUpPct ?? 0) - (first.forecast?.catchUpPct ?? 0) ||
     compareLabels(first.meter.label, second.meter.label)
@@ -87,11 +90,9 @@ export function summarizeMeters(
     .sort(compareWorstFirst);
 }
 
-/** Counts the meters that are over budget or running high. */
 export function countMetersNeedingCut(summaries: readonly MeterSummary[]): number {
-  return summaries.filter(
-    ({ forecast }) => forecast && (forecast.status === 'over' || isRunningHigh(forecast)),
-  ).length;
+  return summaries.filter((summary) => ['over', 'running_high'].includes(getSeverity(summary)))
+    .length;
 }
 
 export function describeLastReading({ readings }: MeterSummary, nowMs: number): string {

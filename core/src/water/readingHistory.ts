@@ -25,7 +25,7 @@ export interface HistoryEntry {
   note: IntervalNote | null;
 }
 
-const NOTES = {
+export const INTERVAL_NOTES = {
   leak: {
     label: 'Check for a leak',
     tone: 'danger',
@@ -62,11 +62,13 @@ function getUsageNote(
 ): IntervalNote | null {
   if (!isKnownInterval(interval)) return null;
   if (interval.usage === 0) {
-    return interval.endMs - interval.startMs >= MIN_DAILY_INTERVAL_MS ? NOTES.noUse : null;
+    return interval.endMs - interval.startMs >= MIN_DAILY_INTERVAL_MS ? INTERVAL_NOTES.noUse : null;
   }
   const usualDailyUsage = getUsualDailyUsage(intervals, interval.startMs);
   if (usualDailyUsage === null) return null;
-  return classifyUsage(interval, usualDailyUsage, multiplier) === 'high' ? NOTES.leak : null;
+  return classifyUsage(interval, usualDailyUsage, multiplier) === 'high'
+    ? INTERVAL_NOTES.leak
+    : null;
 }
 
 /** Returns the interval that ends at index `readingIndex` of `sortedReadings`, with its note. */
@@ -80,7 +82,7 @@ export function getHistoryEntry(
   if (!reading || !previous) return { interval: null, note: null };
 
   const interval = getInterval(previous, reading, multiplier);
-  if (isUnconfirmedDecrease(previous, reading)) return { interval, note: NOTES.lower };
+  if (isUnconfirmedDecrease(previous, reading)) return { interval, note: INTERVAL_NOTES.lower };
 
   const earlierReadings = sortedReadings.slice(
     Math.max(0, readingIndex - LOOKBACK_READING_COUNT),
@@ -88,5 +90,5 @@ export function getHistoryEntry(
   );
   const usageNote = getUsageNote(interval, getIntervals(earlierReadings, multiplier), multiplier);
   const dialChange = getDialChange(previous.value, reading);
-  return { interval, note: usageNote ?? (dialChange && NOTES[dialChange.kind]) };
+  return { interval, note: usageNote ?? (dialChange && INTERVAL_NOTES[dialChange.kind]) };
 }

@@ -1,7 +1,7 @@
-import type { MeterUnit, Recommendation } from '@swardline/core';
+import { applyOpacity, type MeterUnit, type Recommendation } from '@swardline/core';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, tones, type Tone } from '../../theme';
-import { BUDGET_COLOR, getProjectedFill, WATER_COLOR } from './meterStyle';
+import { BUDGET_COLOR, WATER_COLOR } from './meterStyle';
 import { VolumeLegend } from './VolumeLegend';
 
 const BUDGET_MARK_WIDTH = 6;
@@ -10,13 +10,14 @@ interface BudgetBarProps {
   recommendation: Recommendation;
   unit: MeterUnit;
   tone: Tone;
+  usedLabel: string;
 }
 
-export function BudgetBar({ recommendation, unit, tone }: BudgetBarProps) {
+export function BudgetBar({ recommendation, unit, tone, usedLabel }: BudgetBarProps) {
   const { usedToDate, projected, budget } = recommendation;
   const maxVolume = Math.max(usedToDate, projected ?? 0, budget ?? 0);
   const getLength = (volume: number) => `${(volume / maxVolume) * 100}%` as const;
-  const projectedFill = getProjectedFill(tone);
+  const projectedFill = applyOpacity(tones[tone].foreground, 0.55);
 
   return (
     <>
@@ -37,7 +38,7 @@ export function BudgetBar({ recommendation, unit, tone }: BudgetBarProps) {
       <VolumeLegend
         unit={unit}
         rows={[
-          { label: 'Used', color: WATER_COLOR, volume: usedToDate },
+          { label: usedLabel, color: WATER_COLOR, volume: usedToDate },
           { label: 'Projected', color: projectedFill, volume: projected },
           { label: 'Budget', color: BUDGET_COLOR, volume: budget },
         ]}

@@ -103,7 +103,7 @@ export function MonthChartCard({
       <VolumeLegend
         unit={meter.unit}
         rows={[
-          { label: `Since 1 ${monthName}`, color: WATER_COLOR, volume: estimatedToDate },
+          { label: 'So far, about', color: WATER_COLOR, volume: estimatedToDate },
           { ...projection, color: projectionColor },
           { label: 'Budget', color: BUDGET_COLOR, volume: budget },
         ]}

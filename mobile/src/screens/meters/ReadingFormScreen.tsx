@@ -71,6 +71,11 @@ function ReadingForm({ navigation, route, meter, reading }: ReadingFormProps) {
 
   const submitForm = () => void state.form.handleSubmit(checkAndSaveEntry)();
 
+  function returnToValueField() {
+    closeQuestion();
+    state.form.setFocus('value');
+  }
+
   function showReplacementFields() {
     closeQuestion();
     shouldScrollToEndRef.current = true;
@@ -142,7 +147,7 @@ function ReadingForm({ navigation, route, meter, reading }: ReadingFormProps) {
           onRollover={checkAndSaveEntry}
           onReplacement={showReplacementFields}
           onCorrectPrevious={correctPrevious}
-          onDismiss={closeQuestion}
+          onDismiss={returnToValueField}
         />
       )}
     </Screen>

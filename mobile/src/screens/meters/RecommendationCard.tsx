@@ -12,7 +12,11 @@ import { BudgetBar } from './BudgetBar';
 export function RecommendationCard({ meter, forecast }: { meter: Meter; forecast: MonthForecast }) {
   const navigation = useNavigation();
   const { timeZone } = useProject();
-  const { badge, headline, secondLine, footnote } = getAdvice(forecast, meter.unit, timeZone);
+  const { badge, headline, secondLine, usedLabel, footnote } = getAdvice(
+    forecast,
+    meter.unit,
+    timeZone,
+  );
   const color = tones[badge.tone].foreground;
 
   function openBudgets() {
@@ -35,7 +39,12 @@ export function RecommendationCard({ meter, forecast }: { meter: Meter; forecast
         </AppText>
         {secondLine ? <AppText>{secondLine}</AppText> : null}
       </View>
-      <BudgetBar recommendation={forecast} unit={meter.unit} tone={badge.tone} />
+      <BudgetBar
+        recommendation={forecast}
+        unit={meter.unit}
+        tone={badge.tone}
+        usedLabel={usedLabel}
+      />
       {footnote ? <AppText variant="detail">{footnote}</AppText> : null}
       {forecast.status === 'no_budget' && (
         <Button variant="secondary" label="Set a budget" onPress={openBudgets} />

@@ -13,7 +13,8 @@ import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { IoChevronBackOutline, IoChevronForwardOutline } from 'react-icons/io5';
 import { Button, IconButton } from '../../components/Button';
 import { TextField } from '../../components/Field';
-import { Columns, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
+import styles from './BudgetFields.module.css';
 
 interface BudgetFieldsProps {
   form: UseFormReturn<MeterFormValues, unknown, MeterFields>;
@@ -68,7 +69,7 @@ export function BudgetFields({ form, startMonth }: BudgetFieldsProps) {
           />
         </Row>
       </Row>
-      <Columns>
+      <div className={styles.months}>
         {page.months.map((month, index) => (
           <TextField
             key={month}
@@ -80,7 +81,7 @@ export function BudgetFields({ form, startMonth }: BudgetFieldsProps) {
             {...register(`budgets.${month}`)}
           />
         ))}
-      </Columns>
+      </div>
       <Row>
         {renderFillButton(
           `Same as ${formatMonth(sourceMonth)} for the next months`,

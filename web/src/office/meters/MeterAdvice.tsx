@@ -15,7 +15,7 @@ import styles from './MeterAdvice.module.css';
 export function MeterAdvice({ forecast, unit }: { forecast: MonthForecast; unit: MeterUnit }) {
   const { timeZone } = useProject();
   const unitSystem = useUnitSystem();
-  const { badge, headline, secondLine, footnote } = getAdvice(forecast, unit, timeZone);
+  const { badge, headline, secondLine, usedLabel, footnote } = getAdvice(forecast, unit, timeZone);
 
   function getFigure(name: string, volume: number | null) {
     if (volume === null) return { label: name, value: 'None' };
@@ -33,7 +33,11 @@ export function MeterAdvice({ forecast, unit }: { forecast: MonthForecast; unit:
         {secondLine && <p>{secondLine}</p>}
       </div>
       <FigureGrid>
-        <FigureTile {...getFigure('Used', forecast.usedToDate)} icon={IoWaterOutline} tone="info" />
+        <FigureTile
+          {...getFigure(usedLabel, forecast.usedToDate)}
+          icon={IoWaterOutline}
+          tone="info"
+        />
         <FigureTile
           {...getFigure('Projected', forecast.projected)}
           icon={IoTrendingUpOutline}

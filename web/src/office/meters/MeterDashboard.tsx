@@ -54,7 +54,12 @@ export function MeterDashboard({ summary, currentMonth }: MeterDashboardProps) {
         )}
       </Card>
       <MonthlyUsageCard summary={summary} currentMonth={currentMonth} />
-      {readings.length > 0 && <ReadingTable summary={summary} />}
+      {readings.length > 0 && (
+        <ReadingTable
+          summary={summary}
+          onDelete={(record) => deleteAction.mutate({ kind: 'reading', record })}
+        />
+      )}
       {isEditing && (
         <MeterDialog
           meter={meter}

@@ -4,7 +4,6 @@ import { IoAddOutline, IoSpeedometerOutline } from 'react-icons/io5';
 import { Navigate, useNavigate, useParams } from 'react-router';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
-import { UnitSwitch } from '../../components/UnitSwitch';
 import { useProject } from '../projects/ProjectLayout';
 import { ProjectPage } from '../projects/ProjectPage';
 import { useRecords } from '../records/RecordsLayout';
@@ -42,11 +41,19 @@ export function MetersPage() {
       );
     }
     const selectedSummary = summaries.find((summary) => summary.meter.id === selectedId);
-    if (!selectedSummary) return <Navigate to={getMeterPath(worstSummary.meter.id)} replace />;
+    if (!selectedId) return <Navigate to={getMeterPath(worstSummary.meter.id)} replace />;
     return (
       <div className={styles.columns}>
         <MeterList summaries={summaries} getMeterPath={getMeterPath} />
-        <MeterDashboard key={selectedId} summary={selectedSummary} currentMonth={today.month} />
+        {selectedSummary ? (
+          <MeterDashboard key={selectedId} summary={selectedSummary} currentMonth={today.month} />
+        ) : (
+          <EmptyState
+            icon={IoSpeedometerOutline}
+            title="This meter was deleted"
+            hint="Choose another from the list."
+          />
+        )}
       </div>
     );
   }
@@ -54,12 +61,7 @@ export function MetersPage() {
   return (
     <ProjectPage
       title="Meters"
-      actions={
-        <>
-          <UnitSwitch />
-          <Button label="Add meter" icon={IoAddOutline} onClick={() => setIsAdding(true)} />
-        </>
-      }
+      actions={<Button label="Add meter" icon={IoAddOutline} onClick={() => setIsAdding(true)} />}
     >
       {renderContent()}
       {isAdding && (

@@ -42,6 +42,8 @@ interface MonthlyUsageChartProps {
 
 export function MonthlyUsageChart({ rows, formatValue }: MonthlyUsageChartProps) {
   const data = rows.map((row) => ({ ...row, [getSeriesKey(row)]: row.actual }));
+  const usedKeys = new Set(rows.filter((row) => row.actual !== null).map(getSeriesKey));
+  const usedSeries = ACTUAL_SERIES.filter((series) => usedKeys.has(series.dataKey));
   return (
     <BarChart
       responsive
@@ -71,7 +73,7 @@ export function MonthlyUsageChart({ rows, formatValue }: MonthlyUsageChartProps)
         labelStyle={{ color: colors.textMuted }}
         wrapperStyle={{ fontSize: fontSizes.caption }}
       />
-      {ACTUAL_SERIES.map((series) => (
+      {usedSeries.map((series) => (
         <Bar key={series.dataKey} {...series} stackId="actual" isAnimationActive={false} />
       ))}
       <Bar

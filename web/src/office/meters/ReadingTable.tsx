@@ -7,6 +7,8 @@ import {
   type MeterSummary,
   type Reading,
 } from '@swardline/core';
+import { IoTrashOutline } from 'react-icons/io5';
+import { IconButton } from '../../components/Button';
 import { DataTable, type Column } from '../../components/DataTable';
 import { StatusPill } from '../../components/StatusPill';
 import { useUnitSystem } from '../../components/UnitSwitch';
@@ -14,7 +16,12 @@ import { PhotoGallery } from '../photos/PhotoGallery';
 import { useProject } from '../projects/ProjectLayout';
 import { useRecords } from '../records/RecordsLayout';
 
-export function ReadingTable({ summary: { meter, readings } }: { summary: MeterSummary }) {
+interface ReadingTableProps {
+  summary: MeterSummary;
+  onDelete: (reading: Reading) => void;
+}
+
+export function ReadingTable({ summary: { meter, readings }, onDelete }: ReadingTableProps) {
   const project = useProject();
   const photosById = useRecords().photo.byId;
   const unitSystem = useUnitSystem();
@@ -63,6 +70,13 @@ export function ReadingTable({ summary: { meter, readings } }: { summary: MeterS
       columns={columns}
       rows={readings.toReversed()}
       getRowKey={(reading) => reading.id}
+      renderActions={(reading) => (
+        <IconButton
+          label={`Delete reading ${formatDialValue(reading.value)}`}
+          icon={IoTrashOutline}
+          onClick={() => onDelete(reading)}
+        />
+      )}
     />
   );
 }
