@@ -100,6 +100,29 @@ test('a failed save keeps the reading for another try', async ({ openReadingForm
   await expect(getHeading(phone, REDUCE_BY_17)).toBeVisible();
 });
 
+test('a double tap on Save stores one reading', async ({ openReadingForm }) => {
+  const phone = await openReadingForm(HCF_METER);
+  await getReadingInput(phone).fill('4516');
+  await getButton(phone, 'Save reading').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await tapButton(phone, 'All meters');
+  await tapButton(phone, /^North lawn/);
+
+  await expect(getButton(phone, /^4,516/)).toHaveCount(1);
+});
+
+test('leaving an unchanged correction asks nothing', async ({ openMeters }) => {
+  const phone = await openMeters([HCF_METER]);
+  await tapButton(phone, /^North lawn/);
+  await tapButton(phone, /^4,500/);
+  await expect(getReadingInput(phone)).toHaveValue('4500');
+  await tapButton(phone, 'Back');
+
+  await expect(getHeading(phone, 'Meter')).toBeVisible();
+});
+
 test('a discarded reading does not come back', async ({ openReadingForm }) => {
   const phone = await openReadingForm(HCF_METER);
   await getReadingInput(phone).fill('4516');

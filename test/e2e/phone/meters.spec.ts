@@ -1,5 +1,8 @@
+import { DEMO_SITE_POSITION } from '../../../dev/phone/simulator/state';
+import { pushRecords } from '../../../dev/seed/pushRecords';
 import { expectAccessible } from '../support/accessibility';
 import { expect } from '../support/fixtures';
+import { tapMapMarker } from '../support/map';
 import { getButton, getText, getTextbox, tapButton, tapDialogButton } from '../support/phone';
 import { getHeading, getReadingInput, submitReading, test } from './meterSteps';
 
@@ -82,6 +85,21 @@ test('setting a budget from the card turns it into advice', async ({ openMeters 
 });
 
 test.describe('meter form', () => {
+  test('links a map asset, which then opens the meter', async ({ openMeters, firm }) => {
+    await pushRecords(firm.manager.api, firm.project.id, 'asset', [
+      { ...DEMO_SITE_POSITION, type: 'meter', label: 'M-0001', placeMethod: 'tap' },
+    ]);
+    const phone = await openMeters([{ readings: OVER_BUDGET_READINGS }]);
+    await openMeterForm(phone);
+    await phone.getByRole('radio', { name: 'M-0001' }).tap();
+    await tapButton(phone, 'Save meter');
+    await tapButton(phone, 'Show on map');
+    await tapMapMarker(phone, /M-0001/);
+    await tapButton(phone, 'Readings and budget');
+
+    await expect(getHeading(phone, 'Reduce station run times by 17%')).toBeVisible();
+  });
+
   test('repeats a budget for the next months', async ({ openMeters }) => {
     const phone = await openMeters([{ budget: 30_000 }]);
     await openMeterForm(phone);
