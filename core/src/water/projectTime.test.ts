@@ -1,5 +1,11 @@
-import { expect, test } from 'vitest';
-import { formatProjectDateTime, getMonthRange, getProjectDay, shiftMonth } from './projectTime';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import {
+  formatProjectDateTime,
+  getMonthRange,
+  getProjectDay,
+  isDeviceOnProjectTime,
+  shiftMonth,
+} from './projectTime';
 
 test.each([
   ['an ordinary midnight', 'America/Los_Angeles', '2026-06', '2026-06-01T07:00:00Z'],
@@ -9,6 +15,15 @@ test.each([
   ['a repeated midnight', 'America/Havana', '2020-11', '2020-11-01T04:00:00Z'],
 ])('finds the start of a month with %s', (_description, timeZone, month, expected) => {
   expect(getMonthRange(month, timeZone).startMs).toBe(Date.parse(expected));
+});
+
+test.each([
+  ['America/Vancouver', true],
+  ['America/Denver', false],
+])('tells whether a device in %s shows Los Angeles time', (deviceTimeZone, expected) => {
+  vi.stubEnv('TZ', deviceTimeZone);
+  onTestFinished(vi.unstubAllEnvs);
+  expect(isDeviceOnProjectTime(Date.UTC(2024, 5), 'America/Los_Angeles')).toBe(expected);
 });
 
 test('throws for an unknown time zone', () => {

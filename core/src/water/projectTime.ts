@@ -29,6 +29,12 @@ function getOffsetMs(timeMs: number, timeZone: string): number {
   return offsetMinutes * millisecondsInMinute;
 }
 
+export function isDeviceOnProjectTime(timeMs: number, timeZone: string): boolean {
+  return (
+    -new Date(timeMs).getTimezoneOffset() * millisecondsInMinute === getOffsetMs(timeMs, timeZone)
+  );
+}
+
 export function getProjectDay(timeMs: number, timeZone: string): ProjectDay {
   const wallClock = new Date(timeMs + getOffsetMs(timeMs, timeZone));
   return {

@@ -13,7 +13,7 @@ import {
 } from '../support/phone';
 
 /** `readings` maps days of June 2026 to dial values. */
-export async function seedMeter(firm, { readings = {}, budget = 30_000, ...fields }) {
+async function seedMeter(firm, { readings = {}, budget = 30_000, ...fields }) {
   const { manager, project } = firm;
   const budgets = budget === null ? [] : [{ month: '2026-06', volume: budget }];
   const [meterId] = await pushRecords(manager.api, project.id, 'meter', [

@@ -103,7 +103,7 @@ export function MonthChartCard({
       <VolumeLegend
         unit={meter.unit}
         rows={[
-          { label: 'So far, about', color: WATER_COLOR, volume: estimatedToDate },
+          { label: 'Estimated so far', color: WATER_COLOR, volume: estimatedToDate },
           { ...projection, color: projectionColor },
           { label: 'Budget', color: BUDGET_COLOR, volume: budget },
         ]}

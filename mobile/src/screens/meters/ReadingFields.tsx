@@ -1,12 +1,12 @@
 import {
   findNeighbors,
-  formatDateTime,
   formatDialValue,
   formatIntervalUsage,
   formatMeterScale,
   formatProjectDateTime,
   formatProjectDay,
   getInterval,
+  isDeviceOnProjectTime,
   isUnconfirmedDecrease,
 } from '@swardline/core';
 import { Controller, useWatch } from 'react-hook-form';
@@ -34,8 +34,9 @@ export function ReadingFields({ state: { form, schema, context }, onSubmit }: Re
 
   const entry = schema.safeParse(values).data;
   const { previous } = findNeighbors(otherReadings, entry ?? { value: 0, readAt });
-  const siteTimeText = formatProjectDateTime(readAt, timeZone);
-  const isDeviceOnSiteTime = siteTimeText === formatDateTime(new Date(readAt));
+  const siteTimeHint = isDeviceOnProjectTime(Date.parse(readAt), timeZone)
+    ? undefined
+    : `At the site: ${formatProjectDateTime(readAt, timeZone)}`;
 
   function describeUsage(): string {
     if (!previous) return 'The first reading sets the baseline';
@@ -97,7 +98,7 @@ export function ReadingFields({ state: { form, schema, context }, onSubmit }: Re
           <DateField
             label="Date and time"
             mode="datetime"
-            hint={isDeviceOnSiteTime ? undefined : `At the site: ${siteTimeText}`}
+            hint={siteTimeHint}
             error={fieldState.error?.message}
             value={new Date(field.value)}
             onChange={(date) => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMonth, getAdvice, type Meter, type MonthForecast } from '@swardline/core';
+import { formatProjectDay, getAdvice, type Meter, type MonthForecast } from '@swardline/core';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -31,7 +31,9 @@ export function RecommendationCard({ meter, forecast }: { meter: Meter; forecast
     <Card style={[styles.card, { borderColor: color }]}>
       <View style={styles.header}>
         <StatusPill {...badge} />
-        <AppText variant="detail">{formatMonth(forecast.month)}</AppText>
+        <AppText variant="detail">
+          As of {formatProjectDay(forecast.latestReadAtMs, timeZone)}
+        </AppText>
       </View>
       <View style={styles.lines}>
         <AppText role="heading" aria-level={2} variant="heading" color={color}>

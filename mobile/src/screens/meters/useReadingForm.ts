@@ -24,6 +24,10 @@ import {
 } from '../../store';
 import { defineReadingDraft } from './readingDraft';
 
+function findIdenticalReading(readings: readonly Reading[], entry: ReadingEntry) {
+  return readings.find(({ value, readAt }) => value === entry.value && readAt === entry.readAt);
+}
+
 /** The state and storage of the form that corrects `reading`, or without it adds a reading. */
 export function useReadingForm(meter: Meter, reading: Reading | undefined) {
   const { ids } = usePorts();
@@ -37,7 +41,7 @@ export function useReadingForm(meter: Meter, reading: Reading | undefined) {
   const draftDefinition = useMemo(() => defineReadingDraft(draftId), [draftId]);
   const draft = useLocalValue(draftDefinition);
   const { setValue: setDraft } = useLocalValueActions(draftDefinition);
-  const [restoredDraft] = useState(draft);
+  const [isRestored] = useState(draft !== null);
   const [openedVersion] = useState(draft?.openedVersion ?? reading ?? null);
   const hasNewPhoto = usePhotoList(draftId).some(({ id }) => id !== openedVersion?.photoId);
 
@@ -51,14 +55,12 @@ export function useReadingForm(meter: Meter, reading: Reading | undefined) {
     () => createReadingFormSchema(otherReadings, clock.getTimeMs),
     [otherReadings, clock],
   );
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues:
-      restoredDraft?.values ??
-      (reading
-        ? getReadingFormValues(reading, otherReadings)
-        : createEmptyReadingValues(clock.getTimeMs())),
+  const [defaultValues] = useState(() => {
+    if (draft) return draft.values;
+    if (reading) return getReadingFormValues(reading, otherReadings);
+    return createEmptyReadingValues(clock.getTimeMs());
   });
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
 
   useEffect(
     () =>
@@ -81,23 +83,15 @@ export function useReadingForm(meter: Meter, reading: Reading | undefined) {
   /** Resolves to the reading's id once it is stored. */
   async function saveReading(entry: ReadingEntry): Promise<string> {
     // A save that was interrupted before it cleared the draft is completed, not duplicated.
-    const savedCopy = openedVersion
-      ? undefined
-      : otherReadings.find(({ value, readAt }) => value === entry.value && readAt === entry.readAt);
-    const id = (openedVersion ?? savedCopy)?.id ?? ids.createUuid();
+    const storedCopy = openedVersion ? undefined : findIdenticalReading(otherReadings, entry);
+    const baseVersion = storedCopy ?? openedVersion;
+    const id = baseVersion?.id ?? ids.createUuid();
     const photos = await getDraftPhotos(draftId);
-    const photoId = photos[0]?.id ?? openedVersion?.photoId ?? null;
-    const fields = savedCopy ?? {
-      ...entry,
-      id,
-      recommendation: createStoredRecommendation(id, entry, context),
-    };
+    const photoId = photos[0]?.id ?? baseVersion?.photoId ?? null;
+    const recommendation = createStoredRecommendation(id, entry, context);
+    const fields = storedCopy ?? { ...entry, id, meterId: meter.id, recommendation };
 
-    await saveRecord(
-      'reading',
-      { ...fields, meterId: meter.id, photoId },
-      savedCopy ?? openedVersion,
-    );
+    await saveRecord('reading', { ...fields, photoId }, baseVersion);
     await attachPhotos(photos, { readingId: id });
     await clearDraft();
     return id;
@@ -109,7 +103,7 @@ export function useReadingForm(meter: Meter, reading: Reading | undefined) {
     context,
     draftId,
     hasChanges: draft !== null || hasNewPhoto,
-    isRestored: restoredDraft !== null,
+    isRestored,
     saveReading,
     clearDraft,
   };
