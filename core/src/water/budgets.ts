@@ -12,7 +12,7 @@ const MAX_YEAR_OFFSET = 1;
 export type BudgetTexts = Record<string, string>;
 
 /** Twelve consecutive months of budget fields. */
-export interface BudgetPage {
+interface BudgetPage {
   title: string;
   months: string[];
   hasEarlierPage: boolean;

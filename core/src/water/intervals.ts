@@ -18,7 +18,7 @@ export interface KnownInterval extends Interval {
   usage: number;
 }
 
-export interface UsageTotal {
+interface UsageTotal {
   usage: number;
   durationMs: number;
 }

@@ -11,7 +11,7 @@ export interface MonthChartPoint {
   volume: number;
 }
 
-export interface MonthChart {
+interface MonthChart {
   /** One point for each reading of the month. */
   points: MonthChartPoint[];
   /** The month-end volume of the figure that leads the card. */

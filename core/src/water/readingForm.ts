@@ -35,7 +35,7 @@ export const readingFormValuesSchema = z.object({
   oldFinalValue: z.string(),
   newStartValue: z.string(),
 });
-export type ReadingFormValues = z.infer<typeof readingFormValuesSchema>;
+type ReadingFormValues = z.infer<typeof readingFormValuesSchema>;
 
 const readingFieldsSchema = readingFormValuesSchema.extend({
   value: numberTextSchema.pipe(dialValueSchema),

@@ -19,7 +19,7 @@ export interface IntervalNote extends Badge {
   warning: string | null;
 }
 
-export interface HistoryEntry {
+interface HistoryEntry {
   /** Null for a meter's first reading. */
   interval: Interval | null;
   note: IntervalNote | null;

@@ -27,18 +27,18 @@ export function MeterDetailScreen({ navigation, route }: ScreenProps<'MeterDetai
   if (!summary) return <DeletedRecordScreen kind="meter" />;
 
   const { meter, readings, forecast } = summary;
-  const focusPosition = asset && { lat: asset.lat, lng: asset.lng };
+  const focusPositions = asset && [{ lat: asset.lat, lng: asset.lng }];
 
   return (
     <Screen
       title="Meter"
       actions={
         <>
-          {focusPosition && (
+          {focusPositions && (
             <IconButton
               icon="map-outline"
               label="Show on map"
-              onPress={() => navigation.popTo('ProjectMap', { projectId, focusPosition })}
+              onPress={() => navigation.popTo('ProjectMap', { projectId, focusPositions })}
             />
           )}
           <Button
