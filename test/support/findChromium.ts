@@ -1,6 +1,8 @@
 import which from 'which';
 
 const EXECUTABLE_NAMES = [
+  // The headless shell opens a browser profile in less than half the time.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
