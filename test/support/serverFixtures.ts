@@ -5,6 +5,7 @@ import { startTestServer } from './testServer';
 /** One server for each test file, and new firms for each test. `worker` is in `firm.project`. */
 export const test = baseTest.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- vitest requires a destructured first parameter.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

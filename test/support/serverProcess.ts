@@ -7,8 +7,6 @@ import type { TestStorage } from './testStorage';
 const REPOSITORY_ROOT = resolve(import.meta.dirname, '../..');
 const PINO_ERROR_PREFIX = '{"level":50';
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** Runs the production entry point in a child process. Several can share one `storage`. */
 export async function startServerProcess(
   storage: Pick<TestStorage, 'databaseUrl' | 'mediaDirectory'>,

@@ -28,7 +28,6 @@ interface UserOptions {
 }
 
 export type TestFirm = Awaited<ReturnType<typeof createTestFirm>>;
-export type TestAccount = TestFirm['manager'];
 
 export function createUniqueEmail(): string {
   return `user-${randomUUID().slice(0, 13)}@example.com`;

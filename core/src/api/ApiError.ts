@@ -1,7 +1,7 @@
 import type { ApiErrorCode, ErrorBody } from './schemas/error';
 
 /** Only `http` is an answer from our server. `invalid_response` covers Wi-Fi portals and proxies. */
-export type ApiErrorKind = 'network' | 'timeout' | 'invalid_response' | 'http';
+type ApiErrorKind = 'network' | 'timeout' | 'invalid_response' | 'http';
 
 interface ApiErrorDetails extends Partial<ErrorBody> {
   status?: number;

@@ -6,11 +6,10 @@ import { createSyncEndpoints } from './endpoints/sync';
 import { createSessionManager, type SessionOptions } from './sessionManager';
 import { createTransport, type TransportOptions } from './transport';
 
-export type ApiClientOptions = TransportOptions & SessionOptions;
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** A failed call rejects with an ApiError. An error from the token store passes through as it is. */
-export function createApiClient(options: ApiClientOptions) {
+export function createApiClient(options: TransportOptions & SessionOptions) {
   const baseUrl = options.baseUrl.replace(/\/$/, '');
   const sendPublic = createTransport(options);
   const { send, login, logout, getCurrentUser, getVerifiedHeaders } = createSessionManager(

@@ -166,6 +166,19 @@ test('a field worker cannot restore a meter', async ({ firm, worker }) => {
   expect(await pushAs(worker, restoration)).toMatchObject([{ code: 'forbidden' }]);
 });
 
+test("accepts a field worker's repeat after a manager has deleted the meter", async ({
+  project,
+  manager,
+  worker,
+}) => {
+  const meter = createChange(project, 'meter', createMeterInput());
+  await pushAs(worker, meter);
+  await pushAs(manager, createEdit(meter, { deleted: true }));
+
+  expect(await pushAs(worker, meter)).toMatchObject([{ status: 'accepted' }]);
+  expect(await pullRecords(worker)).toMatchObject([{ deleted: true }]);
+});
+
 test('refuses a batch past the change limit', async ({ worker }) => {
   const changes = Array(LIMITS.pushChangeCount + 1).fill({});
   await expect(pushAs(worker, ...changes)).rejects.toThrow('at most 1000 changes');

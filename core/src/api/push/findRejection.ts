@@ -14,21 +14,30 @@ function isInProject(version: StoredVersion | undefined, kind: RecordKind, proje
   return version?.kind === kind && version.record.projectId === projectId;
 }
 
-/** Returns the reason why a valid change may not be stored, or null. */
-export function findRejection(
+/** Checks that the record is one that the user may see. This applies even to a repeated edit. */
+export function findAccessRejection(
+  { kind, record: { id, projectId } }: ValidChange,
+  { projectIds }: PushAccess,
+  stored: StoredVersion | undefined,
+): PushRejection | null {
+  if (!projectIds.has(projectId)) {
+    return createRejection(id, 'project_not_found', 'You are not a member of this project.');
+  }
+  if (stored && !isInProject(stored, kind, projectId)) {
+    return createRejection(id, 'id_in_use', 'This ID already belongs to another record.');
+  }
+  return null;
+}
+
+/** Checks a new edit against the current state. A repeated edit has already passed this check. */
+export function findEditRejection(
   change: ValidChange,
-  { user, projectIds }: PushAccess,
+  { user }: PushAccess,
   getVersion: (id: string) => StoredVersion | undefined,
 ): PushRejection | null {
   const { kind } = change;
   const { id, projectId, deleted } = change.record;
-  if (!projectIds.has(projectId)) {
-    return createRejection(id, 'project_not_found', 'You are not a member of this project.');
-  }
   const stored = getVersion(id);
-  if (stored && !isInProject(stored, kind, projectId)) {
-    return createRejection(id, 'id_in_use', 'This ID already belongs to another record.');
-  }
   if (deleted !== (stored?.record.deleted ?? false) && !canDeleteRecord(user, kind)) {
     const action = deleted ? 'delete a' : 'restore a deleted';
     return createRejection(id, 'forbidden', `Only a manager can ${action} ${kind}.`);

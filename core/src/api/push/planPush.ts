@@ -1,7 +1,7 @@
 import type { RecordKind, SyncRecord } from '../../entities';
 import type { PushRejection, PushResult } from '../schemas/sync';
 import { clampStamp, decideChange, type StoredVersion } from './decideChange';
-import { findRejection, type PushAccess } from './findRejection';
+import { findAccessRejection, findEditRejection, type PushAccess } from './findRejection';
 import type { ValidChange } from './validateChange';
 
 /** An edit that was answered and is not the stored version. Keeping it makes a repeat harmless. */
@@ -20,7 +20,7 @@ export interface Conflict {
   winnerUserId: string;
 }
 
-export interface PushContext extends PushAccess {
+interface PushContext extends PushAccess {
   deviceId: string | null;
   serverTime: string;
   /** By record id. Must include the stored version of every pushed record and of its parent. */
@@ -30,7 +30,7 @@ export interface PushContext extends PushAccess {
 }
 
 /** The response, and the entries to add to the context's maps and to the sync log. */
-export interface PushPlan {
+interface PushPlan {
   results: PushResult[];
   versions: Map<string, StoredVersion>;
   pastEdits: Map<string, PastEdit>;
@@ -127,17 +127,19 @@ export function planPush(changes: (ValidChange | PushRejection)[], context: Push
     }
   }
 
-  function applyChange(pushed: ValidChange): PushResult {
-    const rejection = findRejection(pushed, context, getVersion);
-    if (rejection) {
-      return rejection;
-    }
-    const stored = getVersion(pushed.record.id);
+  function applyNewEdit(pushed: ValidChange, stored: StoredVersion | undefined): PushResult {
     const change = restrictPhotoChange(pushed, stored);
-    if (!stored) {
-      return applyCreate(change);
-    }
-    return findRepeatResult(change.editId, stored) ?? applyUpdate(change, stored);
+    return stored ? applyUpdate(change, stored) : applyCreate(change);
+  }
+
+  function applyChange(change: ValidChange): PushResult {
+    const stored = getVersion(change.record.id);
+    return (
+      findAccessRejection(change, context, stored) ??
+      (stored && findRepeatResult(change.editId, stored)) ??
+      findEditRejection(change, context, getVersion) ??
+      applyNewEdit(change, stored)
+    );
   }
 
   plan.results = changes.map((change) => ('status' in change ? change : applyChange(change)));

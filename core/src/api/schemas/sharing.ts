@@ -19,4 +19,3 @@ export const sharedPageSchema = z.object({
 export type SharedPage = z.infer<typeof sharedPageSchema>;
 
 export const mapConfigSchema = z.object({ googleMapsApiKey: z.string().nullable() });
-export type MapConfig = z.infer<typeof mapConfigSchema>;
