@@ -11,6 +11,7 @@ import {
   tapButton,
   tapDialogButton,
 } from '../support/phone';
+import { getHeading } from './assetSteps';
 
 /** `readings` maps days of June 2026 to dial values. */
 async function seedMeter(firm, { readings = {}, budget = 30_000, ...fields }) {
@@ -53,10 +54,6 @@ export const test = baseTest.extend({
   },
 });
 
-export function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
 export function getReadingInput(page) {
   return getTextbox(page, /^Reading/);
 }
@@ -70,9 +67,4 @@ export async function pickReadingTime(page, localDateTime) {
   await tapButton(page, /^Date and time/);
   await page.getByLabel('Picked date').fill(localDateTime);
   await tapDialogButton(page, 'OK');
-}
-
-export async function pullRecords(firm, kind) {
-  const { changes } = await firm.manager.api.pullChanges({ projectId: firm.project.id });
-  return changes.filter((change) => change.kind === kind).map((change) => change.record);
 }

@@ -4,7 +4,8 @@ import { expectAccessible } from '../support/accessibility';
 import { expect } from '../support/fixtures';
 import { tapMapMarker } from '../support/map';
 import { getButton, getText, getTextbox, tapButton, tapDialogButton } from '../support/phone';
-import { getHeading, getReadingInput, submitReading, test } from './meterSteps';
+import { getHeading } from './assetSteps';
+import { getReadingInput, submitReading, test } from './meterSteps';
 
 const OVER_BUDGET_READINGS = { 1: 0, 8: 9600 };
 
