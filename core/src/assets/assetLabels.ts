@@ -51,8 +51,11 @@ export function getNextLabel(
       number: 0,
       digitCount: FIRST_LABEL_DIGIT_COUNT,
     };
-  const usedLabels = new Set(assets.map((asset) => asset.label.toUpperCase()));
   let number = series.number + 1;
+  const nextLabel = formatLabel({ ...series, number });
+  if (!isDuplicateLabel(assets, nextLabel)) return nextLabel;
+
+  const usedLabels = new Set(assets.map((asset) => asset.label.toUpperCase()));
   while (usedLabels.has(formatLabel({ ...series, number }).toUpperCase())) number++;
   return formatLabel({ ...series, number });
 }

@@ -1,6 +1,5 @@
 import {
   ASSET_TYPE_INFO,
-  ASSET_TYPES,
   type Asset,
   type AssetAttributes,
   type AssetType,
@@ -23,27 +22,40 @@ function createWordPattern(word: string): RegExp {
   return new RegExp(`(?:^|[^a-z])${escapedWord}`, 'i');
 }
 
-/** Tests each distinct type and species once, which leaves one label test for each asset. */
-function createWordMatcher(word: string, commonNameById: Map<unknown, string>) {
-  const pattern = createWordPattern(word);
-  const matchesText = (text: string) => pattern.test(foldText(text));
-  const matchingTypes = new Set(
-    ASSET_TYPES.filter((type) => matchesText(ASSET_TYPE_INFO[type].label)),
-  );
-  const isMatchBySpeciesName = new Map<string, boolean>();
+/** Copies the searchable text into compact arrays, so that a query reads no asset objects. */
+function createTextIndex(assets: readonly SearchableAsset[], speciesList: readonly Species[]) {
+  const commonNameById = new Map(speciesList.map((species) => [species.id, species.commonName]));
+  const descriptionByName = new Map<string, string>();
 
-  function matchesSpecies({ speciesName, speciesRefId }: AssetAttributes): boolean {
-    if (!speciesName) return false;
-    let isMatch = isMatchBySpeciesName.get(speciesName);
-    if (isMatch === undefined) {
-      isMatch = matchesText(`${speciesName} ${commonNameById.get(speciesRefId) ?? ''}`);
-      isMatchBySpeciesName.set(speciesName, isMatch);
+  function getDescription({ type, attributes: { speciesName, speciesRefId } }: SearchableAsset) {
+    const name = speciesName ?? type;
+    let description = descriptionByName.get(name);
+    if (description === undefined) {
+      const commonName = commonNameById.get(speciesRefId ?? '');
+      description = foldText([ASSET_TYPE_INFO[type].label, speciesName, commonName].join(' '));
+      descriptionByName.set(name, description);
     }
-    return isMatch;
+    return description;
   }
 
-  return ({ type, attributes, label }: SearchableAsset) =>
-    matchingTypes.has(type) || matchesSpecies(attributes) || matchesText(label);
+  return {
+    // One call folds all labels. A label cannot contain NUL.
+    labels: foldText(assets.map((asset) => asset.label).join('\0')).split('\0'),
+    descriptions: assets.map(getDescription),
+    distinctDescriptions: [...descriptionByName.values()],
+  };
+}
+type TextIndex = ReturnType<typeof createTextIndex>;
+
+function createWordMatcher(
+  word: string,
+  { labels, descriptions, distinctDescriptions }: TextIndex,
+) {
+  const pattern = createWordPattern(word);
+  const matchingDescriptions = new Set(distinctDescriptions.filter((text) => pattern.test(text)));
+  return (assetIndex: number) =>
+    matchingDescriptions.has(descriptions[assetIndex] ?? '') ||
+    pattern.test(labels[assetIndex] ?? '');
 }
 
 /**
@@ -54,18 +66,20 @@ export function createAssetSearch<Item extends SearchableAsset>(
   assets: readonly Item[],
   speciesList: readonly Species[] = [],
 ): (filter: AssetFilter) => Item[] {
-  const commonNameById = new Map(speciesList.map((species) => [species.id, species.commonName]));
+  let textIndex: TextIndex | undefined;
 
   return function searchAssets({ query, type, condition, risk }) {
-    let matches = assets.filter(
-      (asset) =>
+    const wordMatchers = splitWords(query).map((word) => {
+      // Built at the first query, so that opening a list does not pay for it.
+      textIndex ??= createTextIndex(assets, speciesList);
+      return createWordMatcher(word, textIndex);
+    });
+    return assets.filter(
+      (asset, index) =>
+        wordMatchers.every((matchesWord) => matchesWord(index)) &&
         (!type || asset.type === type) &&
         (!condition || asset.attributes.condition === condition) &&
         (!risk || asset.attributes.risk === risk),
     );
-    for (const word of new Set(splitWords(query))) {
-      matches = matches.filter(createWordMatcher(word, commonNameById));
-    }
-    return matches;
   };
 }

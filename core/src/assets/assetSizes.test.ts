@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
+import { convertStemText, describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
 
 function createTree(attributes) {
   return { type: 'tree', label: '', notes: '', attributes };
@@ -33,5 +33,15 @@ describe('describeDerivedDiameter', () => {
     const extraStems = sizes.map((size) => ({ size }));
     const values = { attributes: { dbhCm }, extraStems, isCircumference };
     expect(describeDerivedDiameter(values, 'imperial')).toBe(expected);
+  });
+});
+
+describe('convertStemText with a stored diameter of 20 in', () => {
+  test.each([
+    ['20', true, '62.83'],
+    ['62.83', false, '20'],
+    ['70', true, '70'],
+  ])('%j with isCircumference %s gives %j', (text, isCircumference, expectedText) => {
+    expect(convertStemText(text, isCircumference, 'imperial', { dbhCm: 50.8 })).toBe(expectedText);
   });
 });

@@ -76,6 +76,25 @@ export function createStemTextSchema(
     .pipe(createStoredLengthSchema(TRUNK_DIAMETER, unitSystem));
 }
 
+/**
+ * Returns a stem's text after the measure changes to `isCircumference`. A stored diameter is
+ * converted, so that it keeps its meaning. Typed text stays, since the change says what it is.
+ */
+export function convertStemText(
+  text: string,
+  isCircumference: boolean,
+  unitSystem: UnitSystem,
+  storedAttributes: AssetAttributes = {},
+): string {
+  for (const diameterCm of getStemDiametersCm(storedAttributes)) {
+    const diameterText = formatLengthInput(diameterCm, 'cm', unitSystem);
+    const circumferenceText = formatLengthInput(diameterCm * Math.PI, 'cm', unitSystem);
+    if (isCircumference && text === diameterText) return circumferenceText;
+    if (!isCircumference && text === circumferenceText) return diameterText;
+  }
+  return text;
+}
+
 /** The root of the summed squares is the diameter of one stem with the same basal area. */
 export function combineStems(diametersCm: number[]) {
   if (diametersCm.length <= 1) return { dbhCm: diametersCm[0] ?? null, stemsCm: null };

@@ -10,6 +10,6 @@ export {
 } from './assetFormValues';
 export * from './assetLabels';
 export * from './assetSearch';
-export { describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
+export { convertStemText, describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
 export * from './formatAsset';
 export * from './recentSpecies';

@@ -131,6 +131,16 @@ test('a circumference is saved as a diameter', async ({ phone, firm }) => {
   await expectServerRecords(firm, 'asset', [{ attributes: { dbhCm: 50.8 } }]);
 });
 
+test('switching to circumference converts a saved diameter', async ({ phone }) => {
+  await dropTree(phone);
+  await getTextbox(phone, 'Trunk diameter').fill('20');
+  await tapButton(phone, 'Save');
+  await tapButton(phone, 'Edit');
+  await getRadio(phone, 'Circumference').tap();
+
+  await expect(getTextbox(phone, 'Circumference')).toHaveValue('62.83');
+});
+
 test('several stems are kept and combined', async ({ phone, firm }) => {
   await dropTree(phone);
   await getTextbox(phone, 'Trunk diameter').fill('3');

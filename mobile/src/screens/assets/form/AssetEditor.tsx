@@ -99,7 +99,7 @@ export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: A
         <Card style={styles.mainCard}>
           <IdentityFields form={form} assetId={assetId} />
           {type === 'tree' ? (
-            <MainTreeFields form={form} unitSystem={unitSystem} />
+            <MainTreeFields form={form} initialDraft={initialDraft} />
           ) : (
             getScalarAttributes(type).map((definition) => (
               <AttributeField
@@ -113,7 +113,7 @@ export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: A
         </Card>
         {type === 'tree' && (
           <Card title="Trunk and work">
-            <OtherTreeFields form={form} unitSystem={unitSystem} />
+            <OtherTreeFields form={form} initialDraft={initialDraft} />
           </Card>
         )}
         <Card title="Photos and notes">

@@ -1,12 +1,7 @@
-import {
-  CONDITION,
-  getScalarAttributes,
-  RISK,
-  type AttributeKey,
-  type UnitSystem,
-} from '@swardline/core';
+import { CONDITION, getScalarAttributes, RISK, type AttributeKey } from '@swardline/core';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
+import type { AssetDraft } from '../../../components/assets/useAssetDrafts';
 import { AttributeField } from './AttributeField';
 import { SizeFields } from './SizeFields';
 import { SpeciesField } from './SpeciesField';
@@ -26,11 +21,11 @@ const OTHER_ATTRIBUTES = getScalarAttributes('tree').filter(({ key }) => !MAIN_K
 
 interface TreeFieldsProps {
   form: AssetForm;
-  unitSystem: UnitSystem;
+  initialDraft: AssetDraft;
 }
 
 /** The fields that nearly every tree gets. */
-export function MainTreeFields({ form, unitSystem }: TreeFieldsProps) {
+export function MainTreeFields({ form, initialDraft: { unitSystem } }: TreeFieldsProps) {
   const trunkInputRef = useRef<TextInput>(null);
 
   function focusBlankDiameter() {
@@ -47,12 +42,17 @@ export function MainTreeFields({ form, unitSystem }: TreeFieldsProps) {
   );
 }
 
-export function OtherTreeFields(props: TreeFieldsProps) {
+export function OtherTreeFields({ form, initialDraft }: TreeFieldsProps) {
   return (
     <>
-      <TrunkFields {...props} />
+      <TrunkFields form={form} initialDraft={initialDraft} />
       {OTHER_ATTRIBUTES.map((definition) => (
-        <AttributeField key={definition.key} definition={definition} {...props} />
+        <AttributeField
+          key={definition.key}
+          definition={definition}
+          form={form}
+          unitSystem={initialDraft.unitSystem}
+        />
       ))}
     </>
   );

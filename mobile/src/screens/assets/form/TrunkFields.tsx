@@ -1,5 +1,6 @@
-import { getLengthSymbol, LIMITS, type UnitSystem } from '@swardline/core';
+import { convertStemText, getLengthSymbol, LIMITS } from '@swardline/core';
 import { useController, useFieldArray } from 'react-hook-form';
+import type { AssetDraft } from '../../../components/assets/useAssetDrafts';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/ChoiceField';
 import { FormTextField } from '../../../components/FormTextField';
@@ -13,11 +14,24 @@ const MEASURE_OPTIONS = [
 ] as const;
 
 /** How the trunk is measured, and its stems after the first. */
-export function TrunkFields({ form, unitSystem }: { form: AssetForm; unitSystem: UnitSystem }) {
+export function TrunkFields({ form, initialDraft }: { form: AssetForm; initialDraft: AssetDraft }) {
+  const { unitSystem, openedVersion } = initialDraft;
   const { control } = form;
   const { field } = useController({ control, name: 'isCircumference' });
   const { fields: extraStems, append, remove } = useFieldArray({ control, name: 'extraStems' });
   const stemCount = extraStems.length + 1;
+
+  function changeMeasure(isCircumference: boolean) {
+    const extraStemNames = extraStems.map((_stem, index) => `extraStems.${index}.size` as const);
+    for (const name of ['attributes.dbhCm', ...extraStemNames] as const) {
+      const text = form.getValues(name);
+      form.setValue(
+        name,
+        convertStemText(text, isCircumference, unitSystem, openedVersion?.attributes),
+      );
+    }
+    field.onChange(isCircumference);
+  }
 
   return (
     <>
@@ -25,7 +39,7 @@ export function TrunkFields({ form, unitSystem }: { form: AssetForm; unitSystem:
         label="Trunk measured as"
         options={MEASURE_OPTIONS}
         value={field.value ? 'circumference' : 'diameter'}
-        onChange={(measure) => field.onChange(measure === 'circumference')}
+        onChange={(measure) => changeMeasure(measure === 'circumference')}
       />
       {extraStems.map((stem, index) => (
         <FormTextField

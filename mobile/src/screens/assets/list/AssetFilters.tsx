@@ -1,7 +1,7 @@
 import { CONDITION, RISK, type AssetFilter } from '@swardline/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { Chip } from '../../../components/Chip';
 import { SearchBox } from '../../../components/SearchBox';
 import { spacing } from '../../../theme';
 import { ASSET_TYPE_OPTIONS } from '../assetTypeOptions';
@@ -46,7 +46,7 @@ export function AssetFilters({ filter, onChange }: AssetFiltersProps) {
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />
-      <ChipRow>
+      <View style={styles.chips}>
         <FilterChip
           title="Type"
           options={ASSET_TYPE_OPTIONS}
@@ -65,11 +65,12 @@ export function AssetFilters({ filter, onChange }: AssetFiltersProps) {
           value={filter.risk ?? null}
           onChange={(risk) => onChange({ ...filter, risk })}
         />
-      </ChipRow>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
