@@ -5,7 +5,7 @@ import { describePlacement } from './formatPlacement';
 const FIX = { lat: 0, lng: 0, accuracyM: 4, timestampMs: 0 };
 
 test.each([
-  ['Tap on the map', createTapPlacement(FIX)],
+  ['Placed by tap', createTapPlacement(FIX)],
   ['GPS drop, ±4 m', createDropPlacement(FIX)],
   ['GPS drop, accuracy unknown', createDropPlacement({ ...FIX, accuracyM: null })],
   ['Throw of 100 m at 90°, ±9 m', createThrowPlacement(FIX, 90, 100)],

@@ -9,7 +9,7 @@ export function formatPosition({ lat, lng }: LatLng): string {
 
 export function describePlaceMethod(placement: Placement, unitSystem: UnitSystem): string {
   const { placeMethod, throwBearingDeg, throwDistanceM } = placement;
-  if (placeMethod === 'tap') return 'Tap on the map';
+  if (placeMethod === 'tap') return 'Placed by tap';
   if (placeMethod === 'drop') return 'GPS drop';
   if (throwBearingDeg === null || throwDistanceM === null) return 'Throw';
   return `Throw of ${formatLength(throwDistanceM, 'm', unitSystem, 1)} at ${formatNumber(throwBearingDeg, 1)}°`;

@@ -4,7 +4,11 @@ import { colors, radii, shadows, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { GpsChip } from './GpsChip';
 
+/** The keyboard can leave the map shorter than this. */
+const MIN_TWO_ROW_HEIGHT_DP = 128;
+
 interface MapControlsProps {
+  mapHeight: number;
   banner: ReactNode;
   isImageryShown: boolean;
   onZoom: (zoomDelta: number) => void;
@@ -16,6 +20,7 @@ interface MapControlsProps {
 
 /** The bottom-left corner stays clear for the scale bar, or Google's logo. */
 export function MapControls({
+  mapHeight,
   banner,
   isImageryShown,
   onZoom,
@@ -47,7 +52,7 @@ export function MapControls({
         )}
       </View>
       <View style={styles.banner}>{banner}</View>
-      <View style={styles.bottomRow}>
+      <View style={[styles.bottomRow, mapHeight < MIN_TWO_ROW_HEIGHT_DP && styles.hidden]}>
         <View style={styles.zoomButtons}>
           <IconButton icon="remove-outline" label="Zoom out" onPress={() => onZoom(-1)} />
           <View style={styles.divider} />
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
   chip: { marginRight: 'auto', borderRadius: radii.md, pointerEvents: 'none', ...shadows.floating },
   banner: { flexGrow: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   bottomRow: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm },
+  hidden: { display: 'none' },
   zoomButtons: {
     flexDirection: 'row',
     alignItems: 'center',

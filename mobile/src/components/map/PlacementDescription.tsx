@@ -39,6 +39,7 @@ export function PlacementDescription({ placement, actions }: PlacementDescriptio
   const { unitSystem } = useSettings();
   const { placeMethod, accuracyM } = placement;
   const isFromGps = placeMethod !== 'tap';
+  const accuracyText = accuracyM === null ? 'unknown' : formatAccuracy(accuracyM, unitSystem);
   return (
     <>
       <View style={styles.row}>
@@ -46,7 +47,7 @@ export function PlacementDescription({ placement, actions }: PlacementDescriptio
         <View style={styles.text}>
           <AppText variant="label">{describePlaceMethod(placement, unitSystem)}</AppText>
           <AppText variant="detail">
-            {isFromGps ? formatAccuracy(accuracyM, unitSystem) : formatPosition(placement)}
+            {isFromGps ? `Accuracy ${accuracyText}` : formatPosition(placement)}
           </AppText>
         </View>
         {actions}

@@ -132,6 +132,7 @@ function SizedMap({
       />
       {BaseMap === PlainMap && <ScaleBar camera={viewport} />}
       <MapControls
+        mapHeight={size.height}
         banner={errorMessage ? <Notice tone="danger" message={errorMessage} /> : banner}
         isImageryShown={BaseMap !== PlainMap}
         onZoom={(zoomDelta) => moveCamera(zoomViewport(viewport, zoomDelta))}

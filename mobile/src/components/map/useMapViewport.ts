@@ -12,12 +12,21 @@ const STORED_CAMERA = {
 };
 const NORTH_AMERICA_CENTER = { lat: 39, lng: -97 };
 const EMPTY_PROJECT_ZOOM = 18;
+/** A focus that was framed above the keyboard is framed again when the map grows by this factor. */
+const REFRAME_HEIGHT_RATIO = 1.5;
 
 /** A new `key` frames `positions`. Under one key they are kept in view until the user pans or zooms. */
 export interface MapFocus {
   /** Compared by identity. */
   key: unknown;
   positions: readonly LatLng[];
+}
+
+interface FocusState {
+  key: unknown;
+  isFollowing: boolean;
+  /** The map's height when the focus was last framed. */
+  framedHeight: number;
 }
 
 interface MapViewportOptions {
@@ -53,7 +62,7 @@ export function useMapViewport(options: MapViewportOptions) {
   const { setValue } = useLocalValueActions(STORED_CAMERA);
   const defaultViewport = useDefaultViewport(options);
   const isScreenFocused = useIsFocused();
-  const focusStateRef = useRef<{ key: unknown; isFollowing: boolean } | null>(null);
+  const focusStateRef = useRef<FocusState | null>(null);
 
   const storedViewport = useMemo(() => {
     if (!storedCamera) return null;
@@ -79,12 +88,15 @@ export function useMapViewport(options: MapViewportOptions) {
   }
 
   const applyFocus = useEffectEvent(({ key, positions }: MapFocus) => {
-    if (!focusStateRef.current || focusStateRef.current.key !== key) {
-      focusStateRef.current = { key, isFollowing: true };
-      storeCamera(fitViewport(size, positions, Math.max(viewport.zoom, DETAIL_ZOOM)));
-    } else if (focusStateRef.current.isFollowing && !arePositionsFramed(viewport, positions)) {
-      storeCamera(fitViewport(size, positions, viewport.zoom));
-    }
+    const state = focusStateRef.current?.key === key ? focusStateRef.current : null;
+    if (state && !state.isFollowing) return;
+
+    const mayZoomIn = !state || size.height > state.framedHeight * REFRAME_HEIGHT_RATIO;
+    if (!mayZoomIn && arePositionsFramed(viewport, positions)) return;
+
+    focusStateRef.current = { key, isFollowing: true, framedHeight: size.height };
+    const maxZoom = mayZoomIn ? Math.max(viewport.zoom, DETAIL_ZOOM) : viewport.zoom;
+    storeCamera(fitViewport(size, positions, maxZoom));
   });
 
   useEffect(() => {

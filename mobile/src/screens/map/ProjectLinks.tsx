@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useProjectSummary } from '../../store';
-import { colors } from '../../theme';
+import { colors, tones } from '../../theme';
 import { MAX_BAR_FONT_SCALE } from './ToolButton';
 
 const LINKS = [
@@ -21,21 +21,18 @@ export function ProjectLinks() {
   return (
     <View style={styles.row}>
       {LINKS.map(({ route, label, icon }) => {
-        const hasBadge = route === 'ProjectSync' && unsyncedCount > 0;
+        const hasCount = route === 'ProjectSync' && unsyncedCount > 0;
+        const color = hasCount ? tones.warning.foreground : colors.textMuted;
         return (
           <Touchable
             key={route}
-            aria-label={hasBadge ? `${label}, ${unsyncedCount} unsynced` : label}
+            aria-label={hasCount ? `${label}, ${unsyncedCount} unsynced` : label}
             onPress={() => navigation.navigate(route, { projectId: project.id })}
             style={styles.link}
           >
-            <Icon name={icon} size={20} color={colors.textMuted} />
-            <AppText
-              variant="caption"
-              color={colors.textMuted}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {hasBadge ? `${label} (${unsyncedCount})` : label}{' '}
+            <Icon name={icon} size={20} color={color} />
+            <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {hasCount ? `${label} (${unsyncedCount})` : label}{' '}
             </AppText>
           </Touchable>
         );

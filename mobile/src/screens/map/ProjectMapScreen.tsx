@@ -15,7 +15,7 @@ import { ToolButton } from './ToolButton';
 import { usePlacementTools } from './usePlacementTools';
 
 export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'>) {
-  const { projectId, focusPosition, focusPositions } = route.params;
+  const { projectId, focusPositions } = route.params;
   const project = useProject();
   const tools = usePlacementTools(openAssetForm);
   const { activeTool } = tools;
@@ -47,17 +47,14 @@ export function ProjectMapScreen({ navigation, route }: ScreenProps<'ProjectMap'
     <Screen title={project.name} subtitle={project.customerName}>
       <ProjectMapView
         banner={banner}
-        focus={
-          focusPositions
-            ? { key: focusPositions, positions: focusPositions }
-            : focusPosition && { key: focusPosition, positions: [focusPosition] }
-        }
+        focus={focusPositions && { key: focusPositions, positions: focusPositions }}
         onPress={activeTool === 'tap' ? tools.placeAtPress : undefined}
         {...tools.throwMapProps}
       />
       <ToolBar
         tools={tools}
         idlePanel={<ProjectLinks />}
+        primaryTool="drop"
         extraButton={
           <ToolButton
             label="Measure area"

@@ -77,7 +77,7 @@ export function ThrowPanel({ tool }: { tool: ThrowTool }) {
             </View>
             <Button
               label="Place pin"
-              disabled={!origin}
+              disabled={!tool.canSubmit}
               onPress={tool.submitThrow}
               style={styles.placeButton}
             />

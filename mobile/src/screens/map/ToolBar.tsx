@@ -18,11 +18,13 @@ interface ToolBarProps {
   tools: PlacementTools;
   /** Shown above the buttons while no tool is active. */
   idlePanel: ReactNode;
+  /** The tool that is the screen's main action. */
+  primaryTool?: PlaceMethod;
   extraButton?: ReactNode;
 }
 
 /** The buttons are below the panel, so they stay under the thumb when the panel changes height. */
-export function ToolBar({ tools, idlePanel, extraButton }: ToolBarProps) {
+export function ToolBar({ tools, idlePanel, primaryTool, extraButton }: ToolBarProps) {
   const { activeTool, isGpsAvailable, throwTool, selectTool, closeTool } = tools;
   return (
     <>
@@ -38,7 +40,7 @@ export function ToolBar({ tools, idlePanel, extraButton }: ToolBarProps) {
             icon={
               tool === 'throw' && activeTool === tool ? 'close-outline' : PLACE_METHOD_ICONS[tool]
             }
-            isPrimary={tool === 'drop'}
+            isPrimary={tool === primaryTool}
             isActive={tool === activeTool}
             disabled={tool !== 'tap' && !isGpsAvailable}
             onPress={() => selectTool(tool)}

@@ -7,7 +7,7 @@ import {
   type PlaceMethod,
   type Placement,
 } from '@swardline/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useFixGetter, useFixListener } from '../../components/location/useLiveFix';
 import { useLocationAccess } from '../../components/location/useLocationAccess';
@@ -25,14 +25,16 @@ export function usePlacementTools(
 ) {
   const navigation = useNavigation();
   const isScreenFocused = useIsFocused();
-  const { clock, haptics } = usePorts();
+  const { appState, clock, haptics } = usePorts();
   const getFix = useFixGetter();
   const isGpsAvailable = useLocationAccess() === 'granted';
   const [activeTool, setActiveTool] = useState<PlaceMethod | null>(null);
+  const [isForeground, setIsForeground] = useState(true);
   const throwTool = useThrowTool(activeTool === 'throw' && isScreenFocused, placePin);
 
   // A waiting Drop is cancelled, because it would otherwise fire later at some other position.
-  const isDropInterrupted = activeTool === 'drop' && !(isScreenFocused && isGpsAvailable);
+  const isDropInterrupted =
+    activeTool === 'drop' && !(isForeground && isScreenFocused && isGpsAvailable);
   if (isDropInterrupted || (activeTool === 'throw' && !isGpsAvailable)) setActiveTool(null);
 
   function placePin(placement: Placement) {
@@ -60,6 +62,7 @@ export function usePlacementTools(
     else if (tool !== activeTool) setActiveTool(tool);
   }
 
+  useEffect(() => appState.watchForeground(setIsForeground), [appState]);
   useFixListener(dropWhenFresh, activeTool === 'drop');
 
   const throwPositions = [throwTool.origin, throwTool.landing].filter(

@@ -76,6 +76,7 @@ export function useThrowTool(isActive: boolean, onPlace: (placement: Placement) 
       origin && bearingDeg !== null && distanceM !== null
         ? createThrowPlacement(origin, bearingDeg, distanceM)
         : null,
+    canSubmit: isActive && origin !== null,
     isLocked,
     compassFault,
     setIsLocked,
