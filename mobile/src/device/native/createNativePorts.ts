@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import { z } from 'zod';
+import { alignFixTimestamps } from '../alignFixTimestamps';
 import type { Ports } from '../ports';
 import { appState } from './appState';
 import { backgroundLocation } from './backgroundLocation';
@@ -27,19 +28,19 @@ const buildSettingsSchema = z.object({
 
 export function createNativePorts(): Ports {
   const { apiUrl, hasMapsKey } = buildSettingsSchema.parse(Constants.expoConfig?.extra);
+  const clock = { getTimeMs: Date.now };
   return {
     api: { baseUrl: apiUrl },
     appState,
-    backgroundLocation,
     camera,
-    clock: { getTimeMs: Date.now },
+    clock,
     compass,
     datePicker: { DatePicker },
     files,
     haptics,
     ids: { createUuid: randomUUID },
     keepAwake,
-    location,
+    ...alignFixTimestamps({ location, backgroundLocation, clock }),
     // Mounting a Google map without a key crashes on Android.
     map: { ImageryMap: hasMapsKey[Platform.OS] ? GoogleMap : null },
     network,
