@@ -7,16 +7,11 @@ const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../mobile/icons');
 /** Android masks an adaptive icon to the central 72 of its 108 dp. */
 const ADAPTIVE_MARK_SCALE = 0.6;
 
-const { size, bladePaths, linePath, lineWidth, endpoints, endpointRadius } = brandMark;
+const { size } = brandMark;
 
 function createMarkSvg(scale = 1): string {
   const offset = (size * (1 - scale)) / 2;
-  return `
-    <g fill="${colors.onPrimary}" transform="translate(${offset} ${offset}) scale(${scale})">
-      <path d="${bladePaths.join(' ')}"/>
-      <path d="${linePath}" stroke="${colors.onPrimary}" stroke-width="${lineWidth}"/>
-      ${endpoints.map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="${endpointRadius}"/>`).join('')}
-    </g>`;
+  return `<path d="${brandMark.path}" fill="${colors.onPrimary}" transform="translate(${offset} ${offset}) scale(${scale})"/>`;
 }
 
 function createTileSvg(cornerRadius: number): string {

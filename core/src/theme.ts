@@ -97,21 +97,15 @@ export const fontSizes = { title: 28, heading: 20, body: 16, label: 14, caption:
 export const iconSizes = { inline: 16, bar: 24, emptyState: 64 } as const;
 export const MIN_TOUCH_TARGET = 48;
 
-/** Swardline's mark on a 64 × 64 canvas: three filled grass blades over a stroked survey line. */
+/** Swardline's mark as one filled SVG path: three grass blades over a dimension line. */
 export const brandMark = {
   size: 64,
-  bladePaths: [
-    'M29 41C27 29 29.5 18 37 9C35 20 35 30 35.5 41Z',
-    'M21.5 41C21 33 18.5 26.5 13 21C21.5 24.5 26 31 27 41Z',
-    'M37.5 41C38.5 31 43 23.5 52 19C46 25.5 43.5 32.5 43 41Z',
-  ],
-  linePath: 'M15 48H49',
-  lineWidth: 3,
-  endpoints: [
-    { x: 15, y: 48 },
-    { x: 49, y: 48 },
-  ],
-  endpointRadius: 4,
+  path: [
+    'M29 42C27 30 29.5 19 37 10C35 21 35 31 35.5 42Z',
+    'M21.5 42C21 34 18.5 27.5 13 22C21.5 25.5 26 32 27 42Z',
+    'M37.5 42C38.5 32 43 24.5 52 20C46 26.5 43.5 33.5 43 42Z',
+    'M13 43H16V46H48V43H51V52H48V49H16V52H13Z',
+  ].join(''),
 } as const;
 
 /** Appends an alpha channel to `colorHex` (#RRGGBB). `opacity` ranges from 0 to 1. */

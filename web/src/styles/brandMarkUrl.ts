@@ -1,6 +1,6 @@
 import { brandMark, colors, gradients } from '@swardline/core';
 
-const { size, bladePaths, linePath, lineWidth, endpoints, endpointRadius } = brandMark;
+const { size, path } = brandMark;
 const [startColor, endColor] = gradients.primary;
 
 const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${size} ${size}" fill="${colors.onPrimary}">
@@ -8,9 +8,7 @@ const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${size} ${size
     <stop stop-color="${startColor}"/><stop offset="1" stop-color="${endColor}"/>
   </linearGradient>
   <rect width="${size}" height="${size}" rx="${size / 4}" fill="url(#tile)"/>
-  <path d="${bladePaths.join('')}"/>
-  <path d="${linePath}" stroke="${colors.onPrimary}" stroke-width="${lineWidth}"/>
-  ${endpoints.map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="${endpointRadius}"/>`).join('')}
+  <path d="${path}"/>
 </svg>`;
 
 export const BRAND_MARK_URL = `data:image/svg+xml,${encodeURIComponent(svg)}`;
