@@ -1,4 +1,5 @@
 import { parsePositions } from '../../support/simulateWalk';
+import { TEST_PROJECT } from '../../support/testFirm';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import {
@@ -8,6 +9,7 @@ import {
   openTab,
   restartApp,
   setSimulator,
+  signIn,
   tapButton,
 } from '../support/phone';
 import {
@@ -167,4 +169,16 @@ test('dropped and tapped vertices form one shape', async ({ phone, firm }) => {
   await tapPoints(phone, '20,15 0,15');
   await closeAndSaveShape(phone);
   await expectSyncedArea(firm, 300, 0.03);
+});
+
+test('starting a walk asks before it ends one in another project', async ({ openPhone, firm }) => {
+  const otherProject = await firm.manager.api.createProject({ ...TEST_PROJECT, name: 'Elm Plaza' });
+  const phone = await openPhone();
+  await signIn(phone, firm.manager.credentials);
+  await openProject(phone, firm.project);
+  await startAutoDrop(phone);
+  await restartApp(phone, otherProject);
+  await startWalkMode(phone);
+  await tapButton(phone, 'Auto-drop');
+  await expect(getText(phone, 'End the walk in your other project?')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { useAreaDraft } from '../../../components/areas/useAreaDraft';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { useConfirm } from '../../../components/ConfirmProvider';
 import { useCurrentFix } from '../../../components/map/useCurrentFix';
 import { Notice } from '../../../components/Notice';
 import { useSettings } from '../../../store';
@@ -19,6 +20,14 @@ import type { WalkRecorder, WalkState } from './WalkRecorder';
 /** A second drop within this distance is a repeated tap. */
 const MIN_DROP_SPACING_M = 0.5;
 
+const OTHER_WALK_CONFIRMATION = {
+  title: 'End the walk in your other project?',
+  message:
+    'The part recorded since the app closed will be lost. To keep it, open that project and resume the walk first.',
+  confirmLabel: 'End it',
+  isDestructive: true,
+};
+
 interface WalkControlsProps {
   shape: ShapeEditing;
   recorder: WalkRecorder;
@@ -28,6 +37,7 @@ interface WalkControlsProps {
 export function WalkControls({ shape, recorder, walk }: WalkControlsProps) {
   const { unitSystem } = useSettings();
   const { fix, isFresh } = useCurrentFix();
+  const requestConfirmation = useConfirm();
   const draft = useAreaDraft();
   const freshFix = isFresh ? fix : null;
   const currentVertex = freshFix && createWalkedVertex(freshFix);
@@ -40,7 +50,9 @@ export function WalkControls({ shape, recorder, walk }: WalkControlsProps) {
     shape.applyEdit((editor) => addVertex(editor, vertex));
   }
 
-  function startAutoDrop() {
+  async function startAutoDrop() {
+    if (recorder.hasWalkInOtherProject() && !(await requestConfirmation(OTHER_WALK_CONFIRMATION)))
+      return;
     void recorder.startRecording();
     void recorder.recordFixes(fix);
   }

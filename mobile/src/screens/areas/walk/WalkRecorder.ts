@@ -53,6 +53,12 @@ export class WalkRecorder {
     return () => this.listeners.delete(listener);
   };
 
+  /** A user has one buffer of background fixes, so starting here discards that walk's fixes. */
+  hasWalkInOtherProject(): boolean {
+    const walkProjectId = this.options.activeWalk.getProjectId();
+    return walkProjectId !== null && walkProjectId !== this.options.projectId;
+  }
+
   /** Records the fixes after `sinceTimestampMs`. An earlier time recovers a killed walk. */
   startRecording(
     sinceTimestampMs = this.options.ports.clock.getTimeMs() - MAX_FIX_AGE_MS,
