@@ -73,7 +73,7 @@ function getGaussianSample(random: Random): number {
 }
 
 /** Adds 2 m of noise to each axis of one-second `samples`, correlated as exp(-Δt / 60 s). */
-export function addGpsNoise(samples: readonly Offset[], random: Random): Offset[] {
+function addGpsNoise(samples: readonly Offset[], random: Random): Offset[] {
   const correlation = Math.exp(-1 / NOISE_CORRELATION_TIME_S);
   const innovationSigmaM = NOISE_SIGMA_M * Math.sqrt(1 - correlation ** 2);
   let noiseM = [0, 0].map(() => NOISE_SIGMA_M * getGaussianSample(random));

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createRandom } from '../../../dev/random';
 import {
@@ -85,4 +86,23 @@ test('noisy walks of a 30 × 20 m lawn that overshoot by 8 m have a median area 
     .map((areaM2) => Math.abs(areaM2 / 600 - 1))
     .toSorted((first, second) => first - second);
   expect(errorRatios[Math.floor(errorRatios.length / 2)]).toBeLessThanOrEqual(0.08);
+});
+
+test('any crossing shape is either left alone or trimmed to a valid shape with fewer vertices', () => {
+  const offsetsArbitrary = fc.array(fc.tuple(fc.nat(12), fc.nat(12)), {
+    minLength: 4,
+    maxLength: 10,
+  });
+  fc.assert(
+    fc.property(offsetsArbitrary, (offsets) => {
+      const vertices = parseWalkedVertices(offsets.join(' '));
+      fc.pre(measureArea(vertices).reason === 'edges_cross');
+      const trimmedVertices = trimShape(vertices);
+      return (
+        trimmedVertices === null ||
+        (measureArea(trimmedVertices).ok && trimmedVertices.length < vertices.length)
+      );
+    }),
+    { numRuns: 1000 },
+  );
 });

@@ -14,7 +14,7 @@ export function getPlanarDistanceM(from: LocalPoint, to: LocalPoint): number {
 }
 
 /** Returns the distance from the line through `segment`: positive on its left side. */
-export function getLineOffsetM({ start, end }: Segment, point: LocalPoint): number {
+function getLineOffsetM({ start, end }: Segment, point: LocalPoint): number {
   const crossProduct =
     (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
   return crossProduct / getPlanarDistanceM(start, end);

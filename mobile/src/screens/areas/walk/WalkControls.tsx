@@ -53,8 +53,9 @@ export function WalkControls({ shape, recorder, walk }: WalkControlsProps) {
   async function startAutoDrop() {
     if (recorder.hasWalkInOtherProject() && !(await requestConfirmation(OTHER_WALK_CONFIRMATION)))
       return;
-    void recorder.startRecording();
-    void recorder.recordFixes(fix);
+    // A fix's timestamp can be GPS time, which a wrong device clock does not match.
+    void recorder.startRecording(freshFix ? freshFix.timestampMs - 1 : undefined);
+    void recorder.recordFixes(freshFix);
   }
 
   return (

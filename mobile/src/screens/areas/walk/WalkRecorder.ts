@@ -53,7 +53,7 @@ export class WalkRecorder {
     return () => this.listeners.delete(listener);
   };
 
-  /** A user has one buffer of background fixes, so starting here discards that walk's fixes. */
+  /** A user has one buffer of background fixes, so a new walk discards those of another. */
   hasWalkInOtherProject(): boolean {
     const walkProjectId = this.options.activeWalk.getProjectId();
     return walkProjectId !== null && walkProjectId !== this.options.projectId;
