@@ -66,11 +66,9 @@ export class EditHistory {
     ]);
     // Iteration also visits the keys added during it.
     for (const key of keptKeys) {
-      for (const { kind, writer, openedVersion, localVersion } of this.getEdits(key)) {
-        keptKeys.add(getVersionKey(kind, openedVersion));
-        const localKey = getVersionKey(kind, localVersion);
-        const isOwnEdit = this.getEdits(localKey).some((edit) => edit.writer.name === writer.name);
-        if (isOwnEdit) keptKeys.add(localKey);
+      for (const edit of this.getEdits(key)) {
+        keptKeys.add(getVersionKey(edit.kind, edit.openedVersion));
+        keptKeys.add(this.findReplacedOwnEdit(edit)?.key);
       }
     }
     return this.edits
@@ -102,6 +100,18 @@ export class EditHistory {
       const firstEdit = this.edits.find((edit) => edit.record.id === record.id);
       return firstEdit?.writer.userId !== record.createdBy;
     });
+  }
+
+  /** A writer has seen their own edits, even those made after the form was opened. */
+  private findReplacedOwnEdit(edit: Edit): Edit | undefined {
+    const ownEdits = this.edits
+      .slice(0, this.edits.indexOf(edit))
+      .filter(
+        ({ record, writer }) => record.id === edit.record.id && writer.name === edit.writer.name,
+      );
+    // Losing membership removes the local version.
+    if (!edit.localVersion) return ownEdits.findLast(({ isSaved }) => isSaved);
+    return ownEdits.find(({ key }) => key === getVersionKey(edit.kind, edit.localVersion));
   }
 
   private getEdits(key: string | undefined): Edit[] {
