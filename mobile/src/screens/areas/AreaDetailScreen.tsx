@@ -24,7 +24,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useProject, useRecord, useRecordActions, useSettings } from '../../store';
 import { AreaCard } from './AreaCard';
 import { formatPerimeter } from './formatAreaSize';
-import { MissingArea } from './MissingArea';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { NarrowStripNotice } from './NarrowStripNotice';
 
 const METHOD_LABELS = { tap: 'Tapped on the map', walk: 'Walked with GPS' } as const;
@@ -38,7 +38,7 @@ export function AreaDetailScreen({ navigation, route }: ScreenProps<'AreaDetail'
   const requestConfirmation = useConfirm();
   const showToast = useToast();
   const { runAction, errorMessage } = useAsyncAction();
-  if (!area) return <MissingArea />;
+  if (!area) return <DeletedRecordScreen kind="area" />;
 
   const uncertaintyText = formatAreaUncertainty(area, unitSystem);
 

@@ -14,7 +14,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useProject, useRecord, useRecordActions, useRecords } from '../../store';
 import { AreaForm, useAreaForm } from './AreaForm';
-import { MissingArea } from './MissingArea';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 
 function getClosedGeometry(vertices: readonly ShapeVertex[]): AreaGeometry {
   const measurement = measureArea(vertices);
@@ -73,5 +73,9 @@ export function AreaFormScreen({ route }: ScreenProps<'AreaForm'>) {
   const { areaId } = route.params;
   const [openedVersion] = useState(useRecord('area', areaId));
   if (!areaId) return <NewAreaForm />;
-  return openedVersion ? <SavedAreaForm area={openedVersion} /> : <MissingArea />;
+  return openedVersion ? (
+    <SavedAreaForm area={openedVersion} />
+  ) : (
+    <DeletedRecordScreen kind="area" />
+  );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store';
-import { MissingArea } from './MissingArea';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { NewShapeEditor } from './NewShapeEditor';
 import { SavedShapeEditor } from './SavedShapeEditor';
 
@@ -9,5 +9,9 @@ export function MeasureAreaScreen({ route }: ScreenProps<'MeasureArea'>) {
   const { areaId } = route.params;
   const [openedVersion] = useState(useRecord('area', areaId));
   if (!areaId) return <NewShapeEditor />;
-  return openedVersion ? <SavedShapeEditor area={openedVersion} /> : <MissingArea />;
+  return openedVersion ? (
+    <SavedShapeEditor area={openedVersion} />
+  ) : (
+    <DeletedRecordScreen kind="area" />
+  );
 }

@@ -19,7 +19,7 @@ import { AssetFacts } from './detail/AssetFacts';
 import { MaintenanceHistory } from './detail/MaintenanceHistory';
 import { MeterLink } from './detail/MeterLink';
 import { RecordCard } from './detail/RecordCard';
-import { MissingAsset } from './MissingAsset';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { RatingPills } from './RatingPills';
 import { useCommonNames } from './useCommonNames';
 import { useShowOnMap } from './useShowOnMap';
@@ -35,7 +35,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<'AssetDetai
   const showToast = useToast();
   const showOnMap = useShowOnMap();
   const { runAction, errorMessage } = useAsyncAction();
-  if (!asset) return <MissingAsset />;
+  if (!asset) return <DeletedRecordScreen kind="asset" />;
 
   const name = getAssetName(asset);
   const typeInfo = ASSET_TYPE_INFO[asset.type];

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { AssetEditor } from './form/AssetEditor';
 import { useInitialDraft } from './form/useInitialDraft';
-import { MissingAsset } from './MissingAsset';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 
 export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>) {
   const { projectId } = route.params;
@@ -11,7 +11,7 @@ export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>)
 
   useEffect(() => navigation.addListener('blur', () => Keyboard.dismiss()), [navigation]);
 
-  if (!initialDraft) return <MissingAsset />;
+  if (!initialDraft) return <DeletedRecordScreen kind="asset" />;
   return (
     <AssetEditor
       initialDraft={initialDraft}

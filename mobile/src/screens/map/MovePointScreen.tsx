@@ -1,7 +1,6 @@
 import { getAssetName, type Placement } from '@swardline/core';
 import { useDraftPlacement } from '../../components/assets/useAssetDrafts';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { useToast } from '../../components/ToastProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordActions } from '../../store';
@@ -37,13 +36,5 @@ export function MovePointScreen({ route }: ScreenProps<'MovePoint'>) {
       />
     );
   }
-  return (
-    <Screen title="Move point">
-      <EmptyState
-        icon="trash-outline"
-        title="This asset was deleted"
-        hint="There is no pin to move."
-      />
-    </Screen>
-  );
+  return <DeletedRecordScreen kind="asset" />;
 }

@@ -10,7 +10,7 @@ import { useCurrentTimeMs } from '../../components/useCurrentTimeMs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store';
 import { colors } from '../../theme';
-import { DeletedRecordScreen } from './DeletedRecordScreen';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { MeterPills } from './MeterPills';
 import { METER_ICON, WATER_COLOR } from './meterStyle';
 import { MonthChartCard } from './MonthChartCard';

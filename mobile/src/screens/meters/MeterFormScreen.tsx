@@ -23,7 +23,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentUser, useRecord, useRecordActions } from '../../store';
 import { colors } from '../../theme';
 import { BudgetFields } from './BudgetFields';
-import { DeletedRecordScreen } from './DeletedRecordScreen';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { MeterSetupFields } from './MeterSetupFields';
 import { useProjectToday } from './useMeterSummaries';
 

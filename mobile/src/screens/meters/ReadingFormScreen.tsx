@@ -22,7 +22,7 @@ import { usePorts } from '../../device/PortsContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord, useRecordActions, useSettings } from '../../store';
 import { colors } from '../../theme';
-import { DeletedRecordScreen } from './DeletedRecordScreen';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { ReadingCheckDialog } from './ReadingCheckDialog';
 import { ReadingFields } from './ReadingFields';
 import { ReplacementFields } from './ReplacementFields';

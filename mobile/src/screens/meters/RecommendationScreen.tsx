@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenContent';
 import type { ScreenProps } from '../../navigation/routes';
 import { useProject } from '../../store';
-import { DeletedRecordScreen } from './DeletedRecordScreen';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { PartialDownloadNotice } from './PartialDownloadNotice';
 import { ReadingRow } from './ReadingRow';
 import { RecommendationCard } from './RecommendationCard';
