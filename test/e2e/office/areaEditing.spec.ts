@@ -90,7 +90,7 @@ test('dragging the first vertex moves it without adding one', async ({ squareFor
 
 test('dragging an edge of a saved area inserts a vertex', async ({ squareForm, records }) => {
   await saveArea(squareForm, records);
-  await clickButton(squareForm, 'Edit or move');
+  await clickButton(squareForm, 'Edit');
   await expect(getHeading(squareForm, 'Edit area')).toBeVisible();
 
   await dragOnMap(squareForm, [0, 100], [0, 200]);
@@ -98,6 +98,16 @@ test('dragging an edge of a saved area inserts a vertex', async ({ squareForm, r
   const area = await saveArea(squareForm, records);
   expect(area.vertices).toHaveLength(5);
   expect(area.areaM2).toBeCloseTo(SQUARE_AREA_M2 * 1.25, -1);
+});
+
+test('a click inside a saved area opens it', async ({ squareForm, records }) => {
+  await saveArea(squareForm, records);
+  await clickButton(squareForm, 'Back');
+  await expect(squareForm.getByRole('table')).toBeVisible();
+
+  await clickMap(squareForm, [60, 60]);
+
+  await expect(getHeading(squareForm, 'Area 1')).toBeVisible();
 });
 
 test('an area can be deleted', async ({ squareForm, records }) => {

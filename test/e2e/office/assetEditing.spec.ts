@@ -132,6 +132,13 @@ test('switching units does not reinterpret the sizes in an open form', async ({
   expect(await records.list('asset')).toMatchObject([{ attributes: { dbhCm: 45.72 } }]);
 });
 
+test('switching a saved tree to circumference keeps its diameter', async ({ oakForm, records }) => {
+  await oakForm.getByRole('radio', { name: 'Circumference' }).check();
+  await saveAsset(oakForm);
+
+  expect(await records.list('asset')).toMatchObject([{ attributes: { dbhCm: 45.72 } }]);
+});
+
 test('dragging the pin moves the asset and clears its GPS accuracy', async ({
   oakForm,
   records,

@@ -63,6 +63,19 @@ test('closing an asset returns the keyboard focus to its row', async ({
   await expect(rowButton).toBeFocused();
 });
 
+test('Enter on the focused map opens the pin at its center', async ({
+  openProjectPage,
+  records,
+}) => {
+  await records.add('asset', [OAK]);
+  const page = await openProjectPage('map');
+  await page.locator('canvas').first().waitFor();
+
+  await page.getByRole('application').press('Enter');
+
+  await expect(getHeading(page, 'T-0001')).toBeVisible();
+});
+
 test('the choice of units survives a reload', async ({ openProjectPage, records }) => {
   await records.add('asset', [OAK]);
   const page = await openProjectPage('map');

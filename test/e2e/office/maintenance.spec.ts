@@ -47,6 +47,23 @@ test('the project list adds maintenance to an asset found by search', async ({
   await expect(getRow(page, 'Staked')).toContainText('T-0042');
 });
 
+test('an exact label is offered before longer ones that start with it', async ({
+  openProjectPage,
+  records,
+}) => {
+  await records.add(
+    'asset',
+    ['T-10', 'T-11', 'T-1'].map((label) => ({ ...OAK, label })),
+  );
+  const page = await openProjectPage('maintenance');
+
+  await clickButton(page, 'Add maintenance');
+  await fillFields(page, { Asset: 'T-1' });
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('combobox', { name: 'Asset' })).toHaveValue('T-1');
+});
+
 test('maintenance cannot be saved without an asset', async ({ openProjectPage }) => {
   const page = await openProjectPage('maintenance');
 

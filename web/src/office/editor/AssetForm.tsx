@@ -95,7 +95,11 @@ export function AssetForm({ asset }: { asset?: Asset }) {
         {!isSubmitting && isDuplicateLabel(assets, label, asset?.id) && (
           <Notice tone="warning" message="Another asset already has this label." />
         )}
-        <AttributeFields type={type} unitSystem={unitSystem} />
+        <AttributeFields
+          type={type}
+          unitSystem={unitSystem}
+          storedAttributes={baseRecord?.attributes}
+        />
         <TextAreaField label="Notes" error={errors.notes?.message} {...form.register('notes')} />
       </FormPanel>
     </FormProvider>

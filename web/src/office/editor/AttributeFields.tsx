@@ -10,7 +10,7 @@ import { useFormContext } from 'react-hook-form';
 import { SelectField, TextField } from '../../components/Field';
 import { Columns } from '../../components/Layout';
 import { SpeciesField } from './SpeciesField';
-import { TrunkFields } from './TrunkFields';
+import { TrunkFields, type TrunkFieldsProps } from './TrunkFields';
 
 const UNSET_OPTION = { value: '', label: 'Not recorded' };
 
@@ -47,7 +47,11 @@ function AttributeField({
 /** These attributes are edited by SpeciesField and TrunkFields. */
 const TREE_FIELD_KEYS = new Set(['speciesName', 'speciesRefId', 'dbhCm']);
 
-export function AttributeFields({ type, unitSystem }: { type: AssetType; unitSystem: UnitSystem }) {
+export function AttributeFields({
+  type,
+  unitSystem,
+  storedAttributes,
+}: TrunkFieldsProps & { type: AssetType }) {
   const definitions = getScalarAttributes(type).filter(({ key }) => !TREE_FIELD_KEYS.has(key));
 
   function renderField(definition: ScalarAttribute) {
@@ -59,7 +63,7 @@ export function AttributeFields({ type, unitSystem }: { type: AssetType; unitSys
       {type === 'tree' && (
         <>
           <SpeciesField />
-          <TrunkFields unitSystem={unitSystem} />
+          <TrunkFields unitSystem={unitSystem} storedAttributes={storedAttributes} />
         </>
       )}
       <Columns>{definitions.filter(({ kind }) => kind !== 'choice').map(renderField)}</Columns>

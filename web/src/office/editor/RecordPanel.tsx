@@ -27,7 +27,7 @@ export function RecordPanel({ kind, id, isEditing }: Selection & { isEditing: bo
       <>
         <Button
           variant="secondary"
-          label="Edit or move"
+          label={kind === 'asset' ? 'Edit or move' : 'Edit'}
           icon={IoCreateOutline}
           onClick={() => editRecord({ kind, id })}
         />

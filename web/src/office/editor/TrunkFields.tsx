@@ -1,7 +1,9 @@
 import {
+  convertStemText,
   describeDerivedDiameter,
   getLengthSymbol,
   LIMITS,
+  type AssetAttributes,
   type AssetFormValues,
   type UnitSystem,
 } from '@swardline/core';
@@ -17,8 +19,14 @@ const MEASURE_OPTIONS = [
   { value: 'circumference', label: 'Circumference' },
 ] as const;
 
-export function TrunkFields({ unitSystem }: { unitSystem: UnitSystem }) {
-  const { control, register, setValue, formState } = useFormContext<AssetFormValues>();
+export interface TrunkFieldsProps {
+  unitSystem: UnitSystem;
+  /** Absent for a new asset. */
+  storedAttributes?: AssetAttributes;
+}
+
+export function TrunkFields({ unitSystem, storedAttributes }: TrunkFieldsProps) {
+  const { control, register, getValues, setValue, formState } = useFormContext<AssetFormValues>();
   const { fields: stemFields, append } = useFieldArray({ control, name: 'extraStems' });
   const [attributes, extraStems, isCircumference] = useWatch({
     control,
@@ -30,6 +38,17 @@ export function TrunkFields({ unitSystem }: { unitSystem: UnitSystem }) {
     { attributes, extraStems, isCircumference },
     unitSystem,
   );
+
+  function changeMeasure(nextIsCircumference: boolean) {
+    const extraStemNames = stemFields.map((_field, index) => `extraStems.${index}.size` as const);
+    for (const name of ['attributes.dbhCm', ...extraStemNames] as const) {
+      setValue(
+        name,
+        convertStemText(getValues(name), nextIsCircumference, unitSystem, storedAttributes),
+      );
+    }
+    setValue('isCircumference', nextIsCircumference, { shouldDirty: true });
+  }
 
   return (
     <div className={styles.grid}>
@@ -44,9 +63,7 @@ export function TrunkFields({ unitSystem }: { unitSystem: UnitSystem }) {
           label="Measured as"
           options={MEASURE_OPTIONS}
           value={measure}
-          onChange={(value) =>
-            setValue('isCircumference', value === 'circumference', { shouldDirty: true })
-          }
+          onChange={(value) => changeMeasure(value === 'circumference')}
         />
       </div>
       {stemFields.map((stemField, index) => (

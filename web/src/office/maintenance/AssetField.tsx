@@ -1,6 +1,7 @@
 import { createAssetSearch, getAssetName, getAssetSummary, type Asset } from '@swardline/core';
 import { useMemo, useState, type Ref } from 'react';
 import { ComboboxField } from '../../components/ComboboxField';
+import { sortRows } from '../../data/rows';
 import { useRecords } from '../records/RecordsLayout';
 
 interface AssetFieldProps {
@@ -14,7 +15,11 @@ interface AssetFieldProps {
 export function AssetField({ assetId, onChange, ...fieldProps }: AssetFieldProps) {
   const { items: assets, byId: assetsById } = useRecords().asset;
   const [query, setQuery] = useState('');
-  const searchAssets = useMemo(() => createAssetSearch(assets), [assets]);
+  // Natural order keeps "T-1" ahead of "T-10" among the few options that are shown.
+  const searchAssets = useMemo(
+    () => createAssetSearch(sortRows(assets, (asset) => asset.label)),
+    [assets],
+  );
   const selectedAsset = assetsById.get(assetId);
 
   function changeQuery(text: string) {
