@@ -46,3 +46,8 @@ test('names the line, column and value of an invalid cell', () => {
 test('names a missing column', () => {
   expect(() => parseTreeCsv(HEADER.replace('latitude', 'y'))).toThrow('Missing columns: latitude');
 });
+
+test.each([';', '\t'])('reads columns separated by %j', (delimiter) => {
+  const csvText = `${HEADER}\r\n1,ACER,RUBRUM,,,18,33.5,-117.5\n`.replaceAll(',', delimiter);
+  expect(parseTreeCsv(csvText)).toMatchObject([{ lat: 33.5, lng: -117.5 }]);
+});

@@ -60,7 +60,7 @@ function parseHeader(header: string[]): string[] {
   const missingNames = COLUMN_NAMES.filter((name) => !names.includes(name));
   if (missingNames.length > 0) {
     throw new Error(
-      `The first line must be a comma-separated header. Missing columns: ${missingNames.join(', ')}`,
+      `The first line must be the header. Missing columns: ${missingNames.join(', ')}`,
     );
   }
   return names;
@@ -68,8 +68,10 @@ function parseHeader(header: string[]): string[] {
 
 /** Parses a street tree inventory. Throws an error that names the first invalid line and value. */
 export function parseTreeCsv(csvText: string): ImportedTree[] {
-  const rows = parse<{ record: Record<string, string>; info: Info }>(csvText, {
+  const rows = parse<{ record: Record<string, string>; info: Info }>(csvText.normalize('NFKC'), {
     bom: true,
+    delimiter: [',', ';', '\t'],
+    record_delimiter: ['\r\n', '\n', '\r'],
     columns: parseHeader,
     info: true,
     trim: true,
