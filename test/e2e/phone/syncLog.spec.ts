@@ -1,3 +1,4 @@
+import { createMeter, createReading } from '../../support/waterFixtures';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getButton, getText, setSimulator, tapButton, tapDialogButton } from '../support/phone';
@@ -26,6 +27,24 @@ test('a log that could not load offline loads on Retry', async ({ phone, firm })
   await tapButton(phone, 'Retry');
   await expect(getText(phone, 'No conflicts')).toBeVisible();
   await expectAccessible(phone);
+});
+
+test('a conflict on a reading names its meter', async ({ phone, firm }) => {
+  const projectId = firm.project.id;
+  const reading = createReading(1, 4516, { projectId });
+  const olderVersion = { ...reading, value: 4561, updatedAt: '2026-05-01T00:00:00.000Z' };
+  for (const [kind, record] of [
+    ['meter', createMeter({ projectId })],
+    ['reading', reading],
+    ['reading', olderVersion],
+  ]) {
+    await firm.manager.api.pushChanges({ changes: [{ kind, record, baseUpdatedAt: null }] });
+  }
+  await syncProject(phone);
+  await tapButton(phone, /^Sync/);
+  await tapButton(phone, new RegExp(firm.project.name));
+
+  await expect(getText(phone, 'North lawn')).toBeVisible();
 });
 
 test.describe('when one of three changes loses to a newer office edit', () => {

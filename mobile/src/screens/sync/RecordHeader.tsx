@@ -31,7 +31,8 @@ interface RecordHeaderProps {
   taggedRecord: TaggedRecord;
   title: string;
   timestamp: string;
-  projectName?: string;
+  /** What the record belongs to. */
+  parentName?: string;
   pill?: ReactNode;
 }
 
@@ -39,7 +40,7 @@ export function RecordHeader({
   taggedRecord,
   title,
   timestamp,
-  projectName,
+  parentName,
   pill,
 }: RecordHeaderProps) {
   return (
@@ -51,9 +52,9 @@ export function RecordHeader({
             {title}
           </AppText>
           <AppText variant="detail">{formatDateTime(new Date(timestamp))}</AppText>
-          {projectName ? (
+          {parentName ? (
             <AppText variant="detail" numberOfLines={1}>
-              {projectName}
+              {parentName}
             </AppText>
           ) : null}
         </View>

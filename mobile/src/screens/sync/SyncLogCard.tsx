@@ -19,10 +19,18 @@ interface SyncLogCardProps {
   onRestore: (entry: SyncLogEntry) => Promise<void>;
 }
 
+/** "Reading 4,516" or "Pruned" alone does not say which meter or asset a conflict is about. */
+function useParentName(record: SyncLogEntry['winner']): string | undefined {
+  const meter = useRecord('meter', 'meterId' in record ? record.meterId : null);
+  const asset = useRecord('asset', 'assetId' in record ? record.assetId : null);
+  return asset ? getRecordName({ kind: 'asset', record: asset }) : meter?.label;
+}
+
 export function SyncLogCard({ entry, onRestore }: SyncLogCardProps) {
   const { kind, loser, winner, loggedAt } = entry;
   const user = useCurrentUser();
   const currentRecord = useRecord(kind, loser.id);
+  const parentName = useParentName(winner);
   const { runAction, isBusy, errorMessage } = useAsyncAction();
   const requestConfirmation = useConfirm();
 
@@ -51,6 +59,7 @@ export function SyncLogCard({ entry, onRestore }: SyncLogCardProps) {
         taggedRecord={taggedRecord}
         title={name}
         timestamp={loggedAt}
+        parentName={parentName}
         pill={isRestored && <StatusPill label="Restored" tone="success" />}
       />
       <DifferenceTable entry={entry} />

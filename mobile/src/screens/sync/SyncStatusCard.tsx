@@ -20,7 +20,7 @@ export function SyncStatusCard({ items, projectId }: SyncStatusCardProps) {
   const status = useSyncStatus();
   const { syncNow, retryAll } = useSyncActions();
   const { runAction, errorMessage } = useAsyncAction();
-  const { title, detail, icon, tone } = describeSyncStatus(status, items);
+  const { title, detail, icon, tone } = describeSyncStatus(status, items, projectId !== undefined);
   const { progress, isRunning } = status;
 
   return (

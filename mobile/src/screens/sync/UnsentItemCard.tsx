@@ -62,7 +62,7 @@ export function UnsentItemCard({ item, projectName, isProjectRemoved }: UnsentIt
         taggedRecord={item.entry}
         title={item.entry.record.deleted ? `${item.name} (deleted)` : item.name}
         timestamp={item.entry.record.updatedAt}
-        projectName={projectName}
+        parentName={projectName}
         pill={<StatusPill {...pill} />}
       />
       {item.reason !== null && (

@@ -13,6 +13,12 @@ test.each([
   expect(describeSyncStatus(status, []).title).toBe(expectedTitle);
 });
 
+test("one project's empty queue claims nothing about the other projects", () => {
+  expect(describeSyncStatus(IDLE_STATUS, [], true).detail).toBe(
+    'The office has all your work on this project.',
+  );
+});
+
 test('pending items can be retried after a failed run', () => {
   expect(canRetryAll(FAILED_STATUS, [{ state: 'pending' }])).toBe(true);
 });

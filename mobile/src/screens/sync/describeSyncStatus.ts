@@ -41,6 +41,7 @@ export function canRetryAll(status: SyncStatus, items: readonly UnsentItem[]): b
 export function describeSyncStatus(
   status: SyncStatus,
   items: readonly UnsentItem[],
+  isProjectScoped: boolean,
 ): SyncDescription {
   const counts = describeCounts(items);
   const errorMessage = getCurrentErrorMessage(status);
@@ -78,7 +79,7 @@ export function describeSyncStatus(
   }
   return {
     title: 'All synced',
-    detail: 'The office has all your work.',
+    detail: `The office has all your work${isProjectScoped ? ' on this project' : ''}.`,
     icon: 'cloud-done-outline',
     tone: 'primary',
   };
