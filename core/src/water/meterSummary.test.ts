@@ -65,6 +65,30 @@ describe('summarizeMeters', () => {
   });
 });
 
+describe('a repeated summary', () => {
+  const meter = createMeter();
+  const reading = createReading(15, 0);
+
+  function getSummary(readings, today = TODAY) {
+    return summarizeMeters([meter], readings, today, TIME_ZONE)[0];
+  }
+
+  test("is reused after another meter's reading", () => {
+    const otherReading = createReading(15, 0, { meterId: randomUUID() });
+    expect(getSummary([reading])).toBe(getSummary([reading, otherReading]));
+  });
+
+  test('follows a corrected reading', () => {
+    getSummary([reading]);
+    expect(getSummary([{ ...reading, value: 5 }]).readings).toMatchObject([{ value: 5 }]);
+  });
+
+  test('follows the date', () => {
+    getSummary([reading]);
+    expect(getSummary([reading], { ...TODAY, dayOfMonth: 16 }).isReadToday).toBe(false);
+  });
+});
+
 describe('findNextMeter', () => {
   test('starts where the previous round started', () => {
     expect(findNextLabel({ A: { 8.2: 0 }, B: { 8.1: 0 }, C: {} })).toBe('B');
@@ -72,6 +96,10 @@ describe('findNextMeter', () => {
 
   test('follows the previous round from the current meter', () => {
     expect(findNextLabel({ A: { 8.1: 0 }, B: { 8.2: 0, 15: 1 }, C: { 8.3: 0 } }, 'B')).toBe('C');
+  });
+
+  test('continues after the last meter read today, past one that was skipped', () => {
+    expect(findNextLabel({ A: { 8.1: 0 }, B: { 8.2: 0, 15: 1 }, C: { 8.3: 0 } })).toBe('C');
   });
 
   test('wraps around to the meters that were skipped', () => {

@@ -23,6 +23,9 @@ export interface MeterSummary {
 
 const compareLabels = new Intl.Collator('en', { numeric: true }).compare;
 
+/** Records are immutable, so a save recomputes only the meter whose readings changed. */
+const summaryCache = new WeakMap<Meter, { inputs: unknown[]; summary: MeterSummary }>();
+
 const UNREAD_BADGE: Badge = { label: 'No reading this month', tone: 'neutral' };
 
 type Severity = BudgetStatus | 'running_high' | 'leak' | 'unread';
@@ -76,6 +79,24 @@ export function summarizeMeter(
   };
 }
 
+function getCachedSummary(
+  meter: Meter,
+  meterReadings: readonly Reading[],
+  today: ProjectDay,
+  timeZone: string,
+): MeterSummary {
+  const inputs = [timeZone, today.month, today.dayOfMonth, ...meterReadings];
+  const cached = summaryCache.get(meter);
+  const isCurrent =
+    cached?.inputs.length === inputs.length &&
+    cached.inputs.every((input, index) => input === inputs[index]);
+  if (isCurrent) return cached.summary;
+
+  const summary = summarizeMeter(meter, meterReadings, today, timeZone);
+  summaryCache.set(meter, { inputs, summary });
+  return summary;
+}
+
 /** Returns a summary of each of `meters`, worst first. */
 export function summarizeMeters(
   meters: readonly Meter[],
@@ -86,7 +107,7 @@ export function summarizeMeters(
   const readingsByMeterId = new Map<string, Reading[]>(meters.map((meter) => [meter.id, []]));
   for (const reading of projectReadings) readingsByMeterId.get(reading.meterId)?.push(reading);
   return meters
-    .map((meter) => summarizeMeter(meter, readingsByMeterId.get(meter.id) ?? [], today, timeZone))
+    .map((meter) => getCachedSummary(meter, readingsByMeterId.get(meter.id) ?? [], today, timeZone))
     .sort(compareWorstFirst);
 }
 
@@ -106,13 +127,20 @@ function getRoundSortKey(summary: MeterSummary): number {
   return summary.previousVisitMs ?? Number.MAX_SAFE_INTEGER;
 }
 
+function findLastReadMeterId(summaries: readonly MeterSummary[]): string | undefined {
+  const latestReadings = summaries
+    .filter((summary) => summary.isReadToday)
+    .flatMap((summary) => summary.readings.slice(-1));
+  return sortReadings(latestReadings).at(-1)?.meterId;
+}
+
 /**
  * Returns the meter to read after `currentMeterId`, among those not read today. The order of the
  * previous visits stands for the route around the site.
  */
 export function findNextMeter(
   summaries: readonly MeterSummary[],
-  currentMeterId?: string,
+  currentMeterId = findLastReadMeterId(summaries),
 ): Meter | null {
   const current = summaries.find(({ meter }) => meter.id === currentMeterId);
   const remaining = summaries

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { describeLastReading, type MeterSummary } from '@swardline/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -14,16 +16,17 @@ import { defineReadingDraft } from './readingDraft';
 interface MeterRowProps {
   summary: MeterSummary;
   nowMs: number;
-  onOpen: () => void;
-  onRead: () => void;
 }
 
-export function MeterRow({ summary, nowMs, onOpen, onRead }: MeterRowProps) {
+/** Memoized, because the list stays mounted under each reading of a round. */
+export const MeterRow = memo(function MeterRow({ summary, nowMs }: MeterRowProps) {
+  const { navigate } = useNavigation();
   const { meter } = summary;
+  const params = { projectId: meter.projectId, meterId: meter.id };
   const draft = useLocalValue(defineReadingDraft(meter.id));
   return (
     <Card style={styles.row}>
-      <Touchable onPress={onOpen} style={styles.content}>
+      <Touchable onPress={() => navigate('MeterDetail', params)} style={styles.content}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {meter.label}
         </AppText>
@@ -33,7 +36,11 @@ export function MeterRow({ summary, nowMs, onOpen, onRead }: MeterRowProps) {
           {draft && <StatusPill label="Unsaved reading" tone="warning" icon="create-outline" />}
         </View>
       </Touchable>
-      <Touchable aria-label={`Read ${meter.label}`} onPress={onRead} style={styles.readButton}>
+      <Touchable
+        aria-label={`Read ${meter.label}`}
+        onPress={() => navigate('ReadingForm', params)}
+        style={styles.readButton}
+      >
         <Icon name={METER_ICON} color={colors.primaryDark} />
         <AppText variant="caption" color={colors.primaryDark}>
           Read
@@ -41,7 +48,7 @@ export function MeterRow({ summary, nowMs, onOpen, onRead }: MeterRowProps) {
       </Touchable>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

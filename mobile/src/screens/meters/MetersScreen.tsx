@@ -30,8 +30,6 @@ export function MetersScreen({ navigation, route }: ScreenProps<'Meters'>) {
   const nextMeter = findNextMeter(summaries);
 
   const addMeter = () => navigation.navigate('MeterForm', { projectId });
-  const readMeter = (meterId: string) => navigation.navigate('ReadingForm', { projectId, meterId });
-  const openMeter = (meterId: string) => navigation.navigate('MeterDetail', { projectId, meterId });
 
   if (summaries.length === 0) {
     return (
@@ -59,7 +57,9 @@ export function MetersScreen({ navigation, route }: ScreenProps<'Meters'>) {
           {nextMeter && (
             <Button
               label={readTodayCount === 0 ? 'Start round' : 'Continue round'}
-              onPress={() => readMeter(nextMeter.id)}
+              onPress={() =>
+                navigation.navigate('ReadingForm', { projectId, meterId: nextMeter.id })
+              }
             />
           )}
         </ButtonRow>
@@ -98,14 +98,7 @@ export function MetersScreen({ navigation, route }: ScreenProps<'Meters'>) {
             hint="Check the spelling, or clear the search."
           />
         }
-        renderItem={({ item }) => (
-          <MeterRow
-            summary={item}
-            nowMs={nowMs}
-            onOpen={() => openMeter(item.meter.id)}
-            onRead={() => readMeter(item.meter.id)}
-          />
-        )}
+        renderItem={({ item }) => <MeterRow summary={item} nowMs={nowMs} />}
       />
     </Screen>
   );
