@@ -64,7 +64,23 @@ test('marks a projection from under three days as rough', () => {
 
 test("estimates the usage before the month's first reading", () => {
   expect(getAdviceForReadings([-6, 0], [8, 16_800])).toMatchObject({
-    usedLabel: 'Used since 8 June',
-    footnote: expect.stringContaining('Use since 1 June is about 8,850 gal'),
+    used: { label: 'Estimated so far', volume: expect.closeTo(8850) },
+    footnote: 'From the 14 days since 25 May.',
   });
+});
+
+test('states the measured part of an estimate', () => {
+  expect(getAdviceForReadings([8, 0], [15, 8400]).footnote).toContain(
+    'Used since 8 June: 8,400 gal.',
+  );
+});
+
+test('estimates the usage across a replacement without end readings', () => {
+  const { used } = getAdviceForReadings([1, 0], [8, 8400], [15, 0, { baseline: true }]);
+  expect(used).toEqual({ label: 'Estimated so far', volume: expect.closeTo(17_250) });
+});
+
+test('never projects less than the usage so far', () => {
+  const { projected } = getAdviceForReadings([-6, 0], [8, 16_800], [15, 17_500]);
+  expect(projected).toEqual({ label: 'At the current pace', volume: expect.closeTo(11_112.5) });
 });

@@ -2,7 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { BudgetStatus, MeterUnit } from '../entities';
 import type { Tone } from '../theme';
 import { formatDuration } from './formatInterval';
-import { formatMonthName, formatProjectDay, getProjectDay } from './projectTime';
+import { isAtMost } from './precision';
+import { formatMonthName, formatProjectDay } from './projectTime';
 import type { MonthForecast, Recommendation } from './recommend';
 import { formatVolume } from './volume';
 
@@ -13,13 +14,18 @@ export interface Badge {
   tone: Tone;
 }
 
+export interface VolumeFigure {
+  label: string;
+  volume: number | null;
+}
+
 /** The text of the recommendation card. */
 export interface Advice {
   badge: Badge;
   headline: string;
   secondLine: string | null;
-  /** The label of `usedToDate`. */
-  usedLabel: string;
+  used: VolumeFigure;
+  projected: VolumeFigure;
   /** What the figures rest on. Empty when there is no projection. */
   footnote: string;
 }
@@ -69,30 +75,44 @@ function describeBasis({ basis, projected }: MonthForecast, timeZone: string): s
   return basis.durationMs < MIN_RELIABLE_BASIS_MS ? `${text} (rough).` : `${text}.`;
 }
 
-/** `usedToDate` omits the days before the month's first reading, which count against the budget. */
-function describeFigures(
+export function getPaceFigure({ projectedAtPace }: MonthForecast): VolumeFigure {
+  return { label: 'At the current pace', volume: projectedAtPace };
+}
+
+/** `projected` ignores the usage before the first reading, so it can be below the usage so far. */
+export function getProjectedFigure(forecast: MonthForecast): VolumeFigure {
+  const { projected, estimatedToDate } = forecast;
+  const isExceeded = projected !== null && !isAtMost(estimatedToDate, projected);
+  if (isExceeded && forecast.pace) return getPaceFigure(forecast);
+  return { label: 'Projected', volume: projected };
+}
+
+/** `usedToDate` omits the days before the first reading and in unknown intervals. The budget does not. */
+function describeUsage(
   forecast: MonthForecast,
   unit: MeterUnit,
   timeZone: string,
-): Pick<Advice, 'usedLabel' | 'footnote'> {
-  const { month, firstReadAtMs, usedToDate, estimatedToDate } = forecast;
+): Pick<Advice, 'used' | 'footnote'> {
+  const { firstReadAtMs, usedToDate, estimatedToDate } = forecast;
   const basisText = describeBasis(forecast, timeZone);
-  const { dayOfMonth } = getProjectDay(firstReadAtMs, timeZone);
-  if (dayOfMonth === 1 || !forecast.pace || estimatedToDate <= usedToDate)
-    return { usedLabel: 'Used', footnote: basisText };
+  if (forecast.isMeasuredFromFirstDay || !forecast.pace || estimatedToDate <= usedToDate)
+    return { used: { label: 'Used', volume: usedToDate }, footnote: basisText };
 
-  const monthName = formatMonthName(month);
-  const estimateText = `Use since 1 ${monthName} is about ${formatVolume(estimatedToDate, unit)}.`;
+  const measuredText = `Used since ${formatProjectDay(firstReadAtMs, timeZone)}: ${formatVolume(usedToDate, unit)}.`;
   return {
-    usedLabel: `Used since ${dayOfMonth} ${monthName}`,
-    footnote: `${basisText} ${estimateText}`.trim(),
+    used: { label: 'Estimated so far', volume: estimatedToDate },
+    footnote: usedToDate > 0 ? `${basisText} ${measuredText}` : basisText,
   };
 }
 
 export function getAdvice(forecast: MonthForecast, unit: MeterUnit, timeZone: string): Advice {
   const statusLine = describeStatus(forecast);
   const catchUpLine = describeCatchUp(forecast);
-  const details = { badge: getBudgetBadge(forecast), ...describeFigures(forecast, unit, timeZone) };
+  const details = {
+    badge: getBudgetBadge(forecast),
+    projected: getProjectedFigure(forecast),
+    ...describeUsage(forecast, unit, timeZone),
+  };
 
   if (isRunningHigh(forecast) && catchUpLine && forecast.projectedAtPace !== null) {
     const totalText = formatVolume(forecast.projectedAtPace, unit);

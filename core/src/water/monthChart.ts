@@ -1,4 +1,4 @@
-import { isRunningHigh } from './advice';
+import { getPaceFigure, getProjectedFigure, isRunningHigh, type VolumeFigure } from './advice';
 import { getIntervals, type DialReading } from './intervals';
 import { estimateUsageToDate } from './pace';
 import { getMonthRange } from './projectTime';
@@ -15,17 +15,7 @@ interface MonthChart {
   /** One point for each reading of the month. */
   points: MonthChartPoint[];
   /** The month-end volume of the figure that leads the card. */
-  projection: { label: string; volume: number } | null;
-}
-
-function getProjection(forecast: MonthForecast): MonthChart['projection'] {
-  const { projected, projectedAtPace, estimatedToDate } = forecast;
-  if (projected === null) return null;
-  // `projected` ignores the usage before the first reading, so it can be below the last point.
-  if (projectedAtPace !== null && (isRunningHigh(forecast) || projected < estimatedToDate)) {
-    return { label: 'At the current pace', volume: projectedAtPace };
-  }
-  return { label: 'Projected', volume: projected };
+  projection: VolumeFigure;
 }
 
 export function getMonthChart(
@@ -44,5 +34,8 @@ export function getMonthChart(
       volume: estimateUsageToDate(intervals.slice(0, index), range, forecast.pace),
     };
   });
-  return { points, projection: getProjection(forecast) };
+  const projection = isRunningHigh(forecast)
+    ? getPaceFigure(forecast)
+    : getProjectedFigure(forecast);
+  return { points, projection };
 }

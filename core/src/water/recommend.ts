@@ -33,6 +33,8 @@ export interface MonthForecast extends Recommendation {
   /** The time of the month's first reading, from which `usedToDate` counts. */
   firstReadAtMs: number;
   latestReadAtMs: number;
+  /** True when the month's first reading is on the 1st and no interval since is unknown. */
+  isMeasuredFromFirstDay: boolean;
   /** The measurement behind `projected`. Null when less than a day has been measured. */
   basis: UsageRate | null;
   pace: UsageRate | null;
@@ -93,12 +95,12 @@ export function forecastMonth(
   const monthRate = measureRate(knownMonthIntervals);
   const pace = measurePace(intervals, latestReadAtMs);
   const basis = monthRate ?? pace;
+  const isMeasuredFromFirstDay =
+    firstReadAtMs < getDayStartMs({ month, dayOfMonth: 2 }, timeZone) &&
+    monthIntervals.every(isKnownInterval);
 
   function getProjected(): number | null {
     const projectedByDayOfMonth = (usedToDate / dayOfMonth) * monthDayCount;
-    const isMeasuredFromFirstDay =
-      firstReadAtMs < getDayStartMs({ month, dayOfMonth: 2 }, timeZone) &&
-      monthIntervals.every(isKnownInterval);
     if (monthRate && isMeasuredFromFirstDay) return projectedByDayOfMonth;
     if (basis) return basis.dailyUsage * monthDayCount;
     return getStatus(projectedByDayOfMonth, budget) === 'over' ? projectedByDayOfMonth : null;
@@ -121,6 +123,7 @@ export function forecastMonth(
     month,
     firstReadAtMs,
     latestReadAtMs,
+    isMeasuredFromFirstDay,
     basis,
     pace,
     estimatedToDate,

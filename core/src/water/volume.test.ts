@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { convertVolume, formatVolumeWithConversion } from './volume';
+import { convertVolume, describeDialScale, formatVolumeWithConversion } from './volume';
 
 test.each([
   ['cubic_feet', 100],
@@ -16,4 +16,10 @@ test.each([
   [1.256, 'm3', 'metric', '1.26 m³'],
 ])('formats %d %s for a user of %s units', (volume, unit, unitSystem, expected) => {
   expect(formatVolumeWithConversion(volume, unit, unitSystem)).toBe(expected);
+});
+
+test('a dial with a multiplier is typed as shown', () => {
+  expect(describeDialScale({ unit: 'gallons', multiplier: 10 })).toBe(
+    'Type it as shown, without multiplying. 1 on the dial is 10 gal.',
+  );
 });

@@ -45,6 +45,15 @@ export function formatMeterScale({ unit, multiplier }: Pick<Meter, 'unit' | 'mul
   return multiplier === 1 ? unitLabel : `${unitLabel} × ${formatDialValue(multiplier)}`;
 }
 
+/** Says what to type for a reading, so that nobody applies `multiplier` twice. */
+export function describeDialScale({
+  unit,
+  multiplier,
+}: Pick<Meter, 'unit' | 'multiplier'>): string {
+  const scaleText = `1 on the dial is ${formatDialValue(multiplier)} ${METER_UNIT_SYMBOLS[unit]}.`;
+  return multiplier === 1 ? scaleText : `Type it as shown, without multiplying. ${scaleText}`;
+}
+
 /** Formats `volume` without a unit, with more decimals for a smaller value. */
 export function formatVolumeNumber(volume: number): string {
   if (volume >= 100) return formatNumber(volume);

@@ -50,6 +50,16 @@ test('shows the implied daily use while typing', async ({ openReadingForm }) => 
   await expectAccessible(phone);
 });
 
+test('a reading of ten digits is not clipped', async ({ openReadingForm }) => {
+  const phone = await openReadingForm({ readings: { 1: 123_456_230.5 } });
+  await getReadingInput(phone).fill('123456340.5');
+
+  const clippedWidthPx = await getReadingInput(phone).evaluate(
+    (input) => input.scrollWidth - input.clientWidth,
+  );
+  expect(clippedWidthPx).toBe(0);
+});
+
 test('an offline reading syncs with its recommendation and dial photo', async ({
   openReadingForm,
   firm,
@@ -158,6 +168,14 @@ test.describe('a slipped digit', () => {
     await tapButton(phone, /^4,561/);
     await submitReading(phone, '4516');
     await expect(getHeading(phone, REDUCE_BY_17)).toBeVisible();
+  });
+
+  test('can be retyped at once after Change it', async ({ openReadingForm }) => {
+    const phone = await openReadingForm(HCF_METER);
+    await submitReading(phone, '4561');
+    await tapDialogButton(phone, 'Change it');
+
+    await expect(getReadingInput(phone)).toBeFocused();
   });
 
   test('stops affecting the advice once its reading is deleted', async ({ openMeters }) => {

@@ -1,23 +1,21 @@
-import { applyOpacity, type MeterUnit, type Recommendation } from '@swardline/core';
+import { applyOpacity, type Advice, type MeterUnit } from '@swardline/core';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, tones, type Tone } from '../../theme';
+import { colors, radii, tones } from '../../theme';
 import { BUDGET_COLOR, WATER_COLOR } from './meterStyle';
 import { VolumeLegend } from './VolumeLegend';
 
 const BUDGET_MARK_WIDTH = 6;
 
 interface BudgetBarProps {
-  recommendation: Recommendation;
+  advice: Advice;
+  budget: number | null;
   unit: MeterUnit;
-  tone: Tone;
-  usedLabel: string;
 }
 
-export function BudgetBar({ recommendation, unit, tone, usedLabel }: BudgetBarProps) {
-  const { usedToDate, projected, budget } = recommendation;
-  const maxVolume = Math.max(usedToDate, projected ?? 0, budget ?? 0);
-  const getLength = (volume: number) => `${(volume / maxVolume) * 100}%` as const;
-  const projectedFill = applyOpacity(tones[tone].foreground, 0.55);
+export function BudgetBar({ advice: { badge, used, projected }, budget, unit }: BudgetBarProps) {
+  const maxVolume = Math.max(used.volume ?? 0, projected.volume ?? 0, budget ?? 0);
+  const getLength = (volume: number | null) => `${((volume ?? 0) / maxVolume) * 100}%` as const;
+  const projectedFill = applyOpacity(tones[badge.tone].foreground, 0.55);
 
   return (
     <>
@@ -26,11 +24,11 @@ export function BudgetBar({ recommendation, unit, tone, usedLabel }: BudgetBarPr
           <View
             style={[
               styles.fill,
-              { width: getLength(projected ?? 0), backgroundColor: projectedFill },
+              { width: getLength(projected.volume), backgroundColor: projectedFill },
             ]}
           />
           <View
-            style={[styles.fill, { width: getLength(usedToDate), backgroundColor: WATER_COLOR }]}
+            style={[styles.fill, { width: getLength(used.volume), backgroundColor: WATER_COLOR }]}
           />
           {budget !== null && <View style={[styles.budgetMark, { left: getLength(budget) }]} />}
         </View>
@@ -38,8 +36,8 @@ export function BudgetBar({ recommendation, unit, tone, usedLabel }: BudgetBarPr
       <VolumeLegend
         unit={unit}
         rows={[
-          { label: usedLabel, color: WATER_COLOR, volume: usedToDate },
-          { label: 'Projected', color: projectedFill, volume: projected },
+          { ...used, color: WATER_COLOR },
+          { ...projected, color: projectedFill },
           { label: 'Budget', color: BUDGET_COLOR, volume: budget },
         ]}
       />

@@ -35,7 +35,7 @@ export function MonthChartCard({
 
   const { month, budget, estimatedToDate } = forecast;
   const { points, projection } = getMonthChart(forecast, readings, meter.multiplier, timeZone);
-  if (!projection) return null;
+  if (projection.volume === null) return null;
 
   const monthName = formatMonthName(month);
   const lastPoint = points.at(-1) ?? ORIGIN;

@@ -1,8 +1,8 @@
 import {
+  describeDialScale,
   findNeighbors,
   formatDialValue,
   formatIntervalUsage,
-  formatMeterScale,
   formatProjectDateTime,
   formatProjectDay,
   getInterval,
@@ -10,14 +10,18 @@ import {
   isUnconfirmedDecrease,
 } from '@swardline/core';
 import { Controller, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
+import { DetailRow } from '../../components/DetailRow';
 import { TextField } from '../../components/TextField';
 import { useCorrectedClock, useSettings } from '../../store';
-import { colors, spacing, typography } from '../../theme';
+import { colors, typography } from '../../theme';
 import type { ReadingFormState } from './useReadingForm';
+
+/** Keeps the whole entry in view above the keypad. */
+const MAX_ENTRY_FONT_SCALE = 1.2;
 
 interface ReadingFieldsProps {
   state: ReadingFormState;
@@ -39,8 +43,8 @@ export function ReadingFields({ state: { form, schema, context }, onSubmit }: Re
     : `At the site: ${formatProjectDateTime(readAt, timeZone)}`;
 
   function describeUsage(): string {
+    if (!entry) return describeDialScale(meter);
     if (!previous) return 'The first reading sets the baseline';
-    if (!entry) return 'Use since the previous reading shows here';
     if (isUnconfirmedDecrease(previous, entry)) return 'Lower than the previous reading';
     return formatIntervalUsage(
       getInterval(previous, entry, meter.multiplier),
@@ -50,14 +54,30 @@ export function ReadingFields({ state: { form, schema, context }, onSubmit }: Re
   }
 
   return (
-    <Card title={meter.label}>
+    <Card>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="bodyStrong"
+        color={colors.primaryDark}
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_ENTRY_FONT_SCALE}
+      >
+        {meter.label}
+      </AppText>
+      {previous && (
+        <DetailRow
+          label={`Previous, ${formatProjectDay(Date.parse(previous.readAt), timeZone)}`}
+          value={formatDialValue(previous.value)}
+        />
+      )}
       <Controller
         control={control}
         name="value"
         render={({ field, fieldState }) => (
           <TextField
             ref={field.ref}
-            label={`Reading (${formatMeterScale(meter)})`}
+            label="Reading on the dial"
             hint={describeUsage()}
             error={fieldState.error?.message}
             value={field.value}
@@ -71,23 +91,8 @@ export function ReadingFields({ state: { form, schema, context }, onSubmit }: Re
             enterKeyHint="done"
             onSubmitEditing={onSubmit}
             autoFocus
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_ENTRY_FONT_SCALE}
             style={styles.valueInput}
-            trailing={
-              previous && (
-                <View accessible style={styles.previous}>
-                  <AppText variant="caption" color={colors.textMuted}>
-                    Previous
-                  </AppText>
-                  <AppText variant="bodyStrong" isNumeric>
-                    {formatDialValue(previous.value)}
-                  </AppText>
-                  <AppText variant="caption" color={colors.textMuted}>
-                    {formatProjectDay(Date.parse(previous.readAt), timeZone)}
-                  </AppText>
-                </View>
-              )
-            }
           />
         )}
       />
@@ -114,15 +119,9 @@ export function ReadingFields({ state: { form, schema, context }, onSubmit }: Re
 
 const styles = StyleSheet.create({
   valueInput: {
-    minHeight: 72,
+    minHeight: 56,
     fontFamily: typography.title.fontFamily,
     fontSize: typography.title.fontSize,
     fontVariant: ['tabular-nums'],
-  },
-  previous: {
-    maxWidth: '45%',
-    paddingHorizontal: spacing.md,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.outline,
   },
 });

@@ -28,6 +28,9 @@ import { ReadingFields } from './ReadingFields';
 import { ReplacementFields } from './ReplacementFields';
 import { useReadingForm } from './useReadingForm';
 
+/** Android ignores a request for the keypad until the dialog has returned the window focus. */
+const DIALOG_CLOSE_DELAY_MS = 200;
+
 interface ReadingFormProps extends ScreenProps<'ReadingForm'> {
   meter: Meter;
   reading: Reading | undefined;
@@ -73,7 +76,7 @@ function ReadingForm({ navigation, route, meter, reading }: ReadingFormProps) {
 
   function returnToValueField() {
     closeQuestion();
-    state.form.setFocus('value');
+    setTimeout(() => state.form.setFocus('value'), DIALOG_CLOSE_DELAY_MS);
   }
 
   function showReplacementFields() {

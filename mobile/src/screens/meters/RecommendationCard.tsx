@@ -12,11 +12,8 @@ import { BudgetBar } from './BudgetBar';
 export function RecommendationCard({ meter, forecast }: { meter: Meter; forecast: MonthForecast }) {
   const navigation = useNavigation();
   const { timeZone } = useProject();
-  const { badge, headline, secondLine, usedLabel, footnote } = getAdvice(
-    forecast,
-    meter.unit,
-    timeZone,
-  );
+  const advice = getAdvice(forecast, meter.unit, timeZone);
+  const { badge, headline, secondLine, footnote } = advice;
   const color = tones[badge.tone].foreground;
 
   function openBudgets() {
@@ -41,12 +38,7 @@ export function RecommendationCard({ meter, forecast }: { meter: Meter; forecast
         </AppText>
         {secondLine ? <AppText>{secondLine}</AppText> : null}
       </View>
-      <BudgetBar
-        recommendation={forecast}
-        unit={meter.unit}
-        tone={badge.tone}
-        usedLabel={usedLabel}
-      />
+      <BudgetBar advice={advice} budget={forecast.budget} unit={meter.unit} />
       {footnote ? <AppText variant="detail">{footnote}</AppText> : null}
       {forecast.status === 'no_budget' && (
         <Button variant="secondary" label="Set a budget" onPress={openBudgets} />

@@ -4,6 +4,7 @@ import {
   getAdvice,
   type MeterUnit,
   type MonthForecast,
+  type VolumeFigure,
 } from '@swardline/core';
 import { IoFlagOutline, IoTrendingUpOutline, IoWaterOutline } from 'react-icons/io5';
 import { FigureGrid, FigureTile } from '../../components/FigureTile';
@@ -15,13 +16,17 @@ import styles from './MeterAdvice.module.css';
 export function MeterAdvice({ forecast, unit }: { forecast: MonthForecast; unit: MeterUnit }) {
   const { timeZone } = useProject();
   const unitSystem = useUnitSystem();
-  const { badge, headline, secondLine, usedLabel, footnote } = getAdvice(forecast, unit, timeZone);
+  const { badge, headline, secondLine, used, projected, footnote } = getAdvice(
+    forecast,
+    unit,
+    timeZone,
+  );
 
-  function getFigure(name: string, volume: number | null) {
-    if (volume === null) return { label: name, value: 'None' };
+  function getFigure({ label, volume }: VolumeFigure) {
+    if (volume === null) return { label, value: 'None' };
     const convertedText = formatConvertedVolume(volume, unit, unitSystem);
     return {
-      label: convertedText ? `${name} (${convertedText})` : name,
+      label: convertedText ? `${label} (${convertedText})` : label,
       value: formatVolume(volume, unit),
     };
   }
@@ -33,17 +38,13 @@ export function MeterAdvice({ forecast, unit }: { forecast: MonthForecast; unit:
         {secondLine && <p>{secondLine}</p>}
       </div>
       <FigureGrid>
+        <FigureTile {...getFigure(used)} icon={IoWaterOutline} tone="info" />
+        <FigureTile {...getFigure(projected)} icon={IoTrendingUpOutline} tone={badge.tone} />
         <FigureTile
-          {...getFigure(usedLabel, forecast.usedToDate)}
-          icon={IoWaterOutline}
-          tone="info"
+          {...getFigure({ label: 'Budget', volume: forecast.budget })}
+          icon={IoFlagOutline}
+          tone="neutral"
         />
-        <FigureTile
-          {...getFigure('Projected', forecast.projected)}
-          icon={IoTrendingUpOutline}
-          tone={badge.tone}
-        />
-        <FigureTile {...getFigure('Budget', forecast.budget)} icon={IoFlagOutline} tone="neutral" />
       </FigureGrid>
       {footnote && <small>{footnote}</small>}
     </>
