@@ -12,4 +12,5 @@ export * from './assetLabels';
 export * from './assetSearch';
 export { convertStemText, describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
 export * from './formatAsset';
+export * from './mergeAssetEdit';
 export * from './recentSpecies';

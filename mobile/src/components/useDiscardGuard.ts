@@ -20,7 +20,8 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): ()
         cancelLabel: 'Keep editing',
         isDestructive: true,
       });
-      if (!isConfirmed) return;
+      // A save that completed under the dialog has already left the screen.
+      if (!isConfirmed || isDisabledRef.current) return;
       onDiscard?.();
     }
     navigation.dispatch(action);

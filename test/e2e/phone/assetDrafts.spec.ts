@@ -67,21 +67,45 @@ test('Improve keeps its result when it completes behind the camera', async ({ ph
   await expectServerRecords(firm, 'asset', [{ accuracyM: 2 }]);
 });
 
-test('an edit keeps a move that the office made meanwhile', async ({ phone, firm }) => {
-  const [id] = await seedAssets(firm, [{ label: 'T-0041' }]);
-  await syncProject(phone);
-  await openAsset(phone, 'T-0041');
-  await tapButton(phone, 'Edit');
-  await getTextbox(phone, 'Label').fill('Gate oak');
-  const position = getDestination(DEMO_SITE_POSITION, 0, 50);
-  await seedAssets(firm, [{ id, ...position }, { label: 'Gate oak' }]);
-  await setSimulator(phone, { isForeground: false });
-  await setSimulator(phone, { isForeground: true });
-  // The duplicate warning shows that the pull has arrived.
-  await expect(getText(phone, 'Another asset already has this label.')).toBeVisible();
-  await tapButton(phone, 'Save');
+test.describe('an edit form under which the office changes the asset', () => {
+  let assetId;
 
-  await expectServerRecords(firm, 'asset', [{}, { id, label: 'Gate oak', ...position }]);
+  test.beforeEach(async ({ phone, firm }) => {
+    [assetId] = await seedAssets(firm, [{ label: 'T-0041' }]);
+    await syncProject(phone);
+    await openAsset(phone, 'T-0041');
+    await tapButton(phone, 'Edit');
+    await getTextbox(phone, 'Label').fill('Gate oak');
+  });
+
+  async function pullOfficeChange(page, firm, fields) {
+    await seedAssets(firm, [{ id: assetId, ...fields }, { label: 'Gate oak' }]);
+    await setSimulator(page, { isForeground: false });
+    await setSimulator(page, { isForeground: true });
+    // The duplicate warning shows that the pull has arrived.
+    await expect(getText(page, 'Another asset already has this label.')).toBeVisible();
+  }
+
+  test('keeps the office’s move and rating', async ({ phone, firm }) => {
+    const fields = { ...getDestination(DEMO_SITE_POSITION, 0, 50), attributes: { risk: 'high' } };
+    await pullOfficeChange(phone, firm, fields);
+
+    await tapButton(phone, 'Save');
+
+    await expectServerRecords(firm, 'asset', [{}, { id: assetId, label: 'Gate oak', ...fields }]);
+  });
+
+  test('warns of a deletion, which saving reverses', async ({ phone, firm }) => {
+    await pullOfficeChange(phone, firm, { deleted: true });
+    await expect(getText(phone, 'Someone deleted this asset')).toBeVisible();
+
+    await tapButton(phone, 'Save');
+
+    await expectServerRecords(firm, 'asset', [
+      {},
+      { id: assetId, label: 'Gate oak', deleted: false },
+    ]);
+  });
 });
 
 test('a new placement leaves an unfinished draft intact', async ({ phone, firm }) => {

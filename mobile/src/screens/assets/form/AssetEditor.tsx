@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   ASSET_TYPE_INFO,
   getAssetName,
@@ -17,6 +18,7 @@ import type { PhotoTarget } from '../../../components/photos/photoTarget';
 import { Screen } from '../../../components/Screen';
 import { ScreenScrollView } from '../../../components/ScreenContent';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useRecord } from '../../../store';
 import { spacing } from '../../../theme';
 import { AttributeField } from './AttributeField';
 import { CameraShortcut } from './CameraShortcut';
@@ -35,6 +37,8 @@ interface AssetEditorProps {
 
 export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: AssetEditorProps) {
   const { assetId, openedVersion, unitSystem } = initialDraft;
+  const navigation = useNavigation();
+  const currentVersion = useRecord('asset', assetId);
   const { form, placement, setPlacement, finishEditing } = useAssetForm(initialDraft);
   const saveAsset = useSaveAsset(initialDraft);
   const { storeDefaults } = useNewAssetDefaults();
@@ -49,6 +53,8 @@ export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: A
     async function saveFields(fields: AssetFields) {
       if (!(await saveAsset(fields, placement))) return;
       if (isNew) storeDefaults(form.getValues());
+      // A save waits for photo imports, during which the user can go back or open the camera.
+      if (!navigation.isFocused()) return;
       finishEditing();
       onSaved();
     }
@@ -63,6 +69,9 @@ export function AssetEditor({ initialDraft, onAdjust, onSave, onSaveAndNext }: A
 
   const footer = (
     <>
+      {!isNew && !currentVersion && (
+        <Notice tone="warning" message="Someone deleted this asset. Saving brings it back." />
+      )}
       {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
       <View style={styles.buttons}>
         <CameraShortcut target={photoTarget} />

@@ -1,11 +1,10 @@
 import {
   describeImplausibleSizes,
   getAssetName,
-  placementSchema,
+  mergeAssetEdit,
   type AssetFields,
   type Placement,
 } from '@swardline/core';
-import { shallowEqual } from 'react-redux';
 import type { AssetDraft } from '../../../components/assets/useAssetDrafts';
 import { useConfirm } from '../../../components/ConfirmProvider';
 import { usePhotoListActions } from '../../../components/photos/usePhotoList';
@@ -34,20 +33,14 @@ export function useSaveAsset({ assetId, openedVersion, unitSystem }: AssetDraft)
     });
   }
 
-  /** An edit that left the pin alone must not undo a move made after the edit began. */
-  function resolvePlacement(placement: Placement): Placement {
-    const isUnmoved =
-      openedVersion && shallowEqual(placement, placementSchema.parse(openedVersion));
-    return isUnmoved && currentVersion ? placementSchema.parse(currentVersion) : placement;
-  }
-
   return async function saveAsset(fields: AssetFields, placement: Placement): Promise<boolean> {
     if (!(await confirmSizes(fields))) return false;
-    await saveRecord(
-      'asset',
-      { id: assetId, ...fields, ...resolvePlacement(placement) },
-      openedVersion,
-    );
+    const editedVersion = { ...fields, ...placement };
+    const content =
+      openedVersion && currentVersion
+        ? mergeAssetEdit(openedVersion, editedVersion, currentVersion)
+        : editedVersion;
+    await saveRecord('asset', { id: assetId, ...content }, openedVersion);
     await attachPhotos(await getDraftPhotos(assetId), { assetId });
     haptics.playSuccess();
     showToast(`Saved ${getAssetName(fields)}`);
