@@ -40,6 +40,22 @@ function getThumbnails(page) {
   return getButton(page, /^Photo \d+,/);
 }
 
+/** Spreads two fingers from the centre of the screen. Playwright's own touchscreen has only one. */
+async function pinchOut(page) {
+  const session = await page.context().newCDPSession(page);
+  for (const [index, offsetPx] of [30, 45, 60, 80, 100, 120].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [180 - offsetPx, 180 + offsetPx].map((x, id) => ({ id, x, y: 300 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function getPhotoWidth(page, name) {
+  return (await page.getByRole('img', { name }).boundingBox()).width;
+}
+
 test.beforeEach(({ phone }) => dropTree(phone));
 
 test('photos taken in a row offline are queued, then uploaded', async ({ phone }) => {
@@ -105,6 +121,18 @@ test('the viewer opens at the tapped photo and pages', async ({ phone }) => {
   await expect(getHeading(phone, 'Photo 3 of 3')).toBeVisible();
   await expect(phone.getByRole('img', { name: 'Photo 3' })).toBeInViewport();
   await expectAccessible(phone);
+});
+
+test('a pinch zooms the photo until the next one is shown', async ({ phone }) => {
+  await takePhotos(phone, 2);
+  await tapButton(phone, /^Photo 1,/);
+  await expect.poll(() => getPhotoWidth(phone, 'Photo 1')).toBe(360);
+
+  await pinchOut(phone);
+  await expect.poll(() => getPhotoWidth(phone, 'Photo 1')).toBeGreaterThan(400);
+  await tapButton(phone, 'Next photo');
+
+  await expect.poll(() => getPhotoWidth(phone, 'Photo 2')).toBe(360);
 });
 
 test('deleting the only draft photo returns to the form', async ({ phone }) => {

@@ -11,7 +11,9 @@ export function CameraScreen({ navigation, route }: ScreenProps<'Camera'>) {
   const { opener } = usePorts();
   const { permission, requestPermission } = useCameraPermission();
 
-  useEffect(requestPermission, [requestPermission]);
+  useEffect(() => {
+    if (permission === 'undetermined') requestPermission();
+  }, [permission, requestPermission]);
 
   return (
     <Screen title="Camera">
