@@ -7,11 +7,12 @@ import {
 } from '@swardline/core';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Button } from '../../components/Button';
+import { DownloadStatus } from '../../components/DownloadStatus';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenContent';
 import { useSyncRefresh } from '../../components/useSyncRefresh';
-import { useRecords, useSpecies } from '../../store';
+import { useProjectSummary, useRecords, useSpecies } from '../../store';
 import { AssetFilters } from './list/AssetFilters';
 import { AssetRow } from './list/AssetRow';
 import { useListPosition } from './list/useListPosition';
@@ -20,6 +21,7 @@ import { useCommonNames } from './useCommonNames';
 const BLANK_FILTER: AssetFilter = { query: '' };
 
 export function AssetListScreen() {
+  const { project, isReadyOffline } = useProjectSummary();
   const assets = useRecords('asset');
   const speciesList = useSpecies();
   const commonNames = useCommonNames();
@@ -66,8 +68,13 @@ export function AssetListScreen() {
         data={matches}
         windowSize={5}
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={<AssetFilters filter={filter} onChange={setFilter} />}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          <>
+            {!isReadyOffline && <DownloadStatus projectId={project.id} />}
+            <AssetFilters filter={filter} onChange={setFilter} />
+          </>
+        }
+        ListEmptyComponent={isReadyOffline ? emptyState : null}
         renderItem={({ item }) => (
           <AssetRow
             asset={item}
