@@ -57,7 +57,12 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+        screenOptions={{
+          headerShown: false,
+          animation: 'slide_from_right',
+          // On iOS 26 a swipe anywhere goes back by default, which competes with panning the map.
+          fullScreenGestureEnabled: false,
+        }}
         screenLayout={({ route: { params }, children }) =>
           params && 'projectId' in params ? (
             <ProjectGate projectId={params.projectId}>{children}</ProjectGate>

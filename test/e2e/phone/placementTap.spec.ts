@@ -28,6 +28,14 @@ test('Save and next leaves Tap-and-map active', async ({ phone, firm }) => {
   await expectServerRecords(firm, 'asset', [{ label: 'T-0001' }, { label: 'T-0002' }]);
 });
 
+test('Back closes the open tool and stays in the project', async ({ phone }) => {
+  await tapButton(phone, 'Tap-and-map');
+
+  await tapButton(phone, 'Back');
+
+  await expect(getButton(phone, 'Assets')).toBeVisible();
+});
+
 test('denied location disables Drop and Throw until it is granted in settings', async ({
   phone,
 }) => {

@@ -33,8 +33,8 @@ export function MovePointEditor({
   const [newPlacement, setNewPlacement] = useState<Placement | null>(null);
   const [focusPosition, setFocusPosition] = useState(currentPlacement);
   const { runAction, isBusy, errorMessage } = useAsyncAction();
-  const disableGuard = useDiscardGuard(newPlacement !== null);
   const tools = usePlacementTools(previewPlacement, { closesAfterPlacing: true });
+  const disableGuard = useDiscardGuard(newPlacement !== null && tools.activeTool === null);
 
   function previewPlacement(placement: Placement) {
     setNewPlacement(placement);

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   createDropPlacement,
   createTapPlacement,
@@ -64,6 +64,8 @@ export function usePlacementTools(
 
   useEffect(() => appState.watchForeground(setIsForeground), [appState]);
   useFixListener(dropWhenFresh, activeTool === 'drop');
+  // Back closes the open tool before it leaves the screen.
+  usePreventRemove(activeTool !== null && isScreenFocused, closeTool);
 
   const throwPositions = [throwTool.origin, throwTool.landing].filter(
     (position) => position !== null,
