@@ -1,11 +1,12 @@
 import type { Fix } from '@swardline/core';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useFocusedSubscription } from '../useFocusedSubscription';
 import { useLocationStore } from './useLocationStore';
 
 /** Returns the latest fix, which may be stale. Renders on each fix, so use it in a leaf component. */
 export function useLiveFix(): Fix | null {
   const store = useLocationStore();
-  return useSyncExternalStore(store.subscribeToFix, store.getFix);
+  return useFocusedSubscription(store.subscribeToFix, store.getFix);
 }
 
 /** Calls `listener` with each new fix while `isEnabled`, without rendering. */

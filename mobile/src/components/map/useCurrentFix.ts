@@ -1,7 +1,7 @@
 import { isFixFresh, type Fix } from '@swardline/core';
-import { useSyncExternalStore } from 'react';
 import { usePorts } from '../../device/PortsContext';
 import { useLiveFix } from '../location/useLiveFix';
+import { useFocusedSubscription } from '../useFocusedSubscription';
 
 const FRESHNESS_POLL_INTERVAL_MS = 500;
 
@@ -14,7 +14,7 @@ function subscribeToInterval(listener: () => void) {
 export function useCurrentFix(): { fix: Fix | null; isFresh: boolean } {
   const { clock } = usePorts();
   const fix = useLiveFix();
-  const isFresh = useSyncExternalStore(
+  const isFresh = useFocusedSubscription(
     subscribeToInterval,
     () => fix !== null && isFixFresh(fix, clock.getTimeMs()),
   );
