@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colors, typography } from '../theme';
+import { MaxFontScaleContext } from './fontScale';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -17,8 +19,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
+      // Unlike View, Text does not translate `aria-live` to the native prop.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         styles.base,

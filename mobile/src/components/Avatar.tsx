@@ -9,7 +9,7 @@ export function Avatar({ displayName }: { displayName: string }) {
     <LinearGradient
       accessible
       role="img"
-      aria-label={displayName}
+      accessibilityLabel={displayName}
       colors={gradients.secondary}
       style={styles.circle}
     >

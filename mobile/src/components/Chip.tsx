@@ -35,7 +35,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
       {icon && <Icon name={icon} size={20} color={color} />}
-      <AppText variant="label" color={color} style={styles.label}>
+      <AppText variant="label" color={color} numberOfLines={3} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

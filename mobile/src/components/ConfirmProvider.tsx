@@ -39,20 +39,21 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
           title={request.title}
           message={request.message}
           onDismiss={() => resolveRequest(false)}
-        >
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={request.cancelLabel ?? 'Cancel'}
-              onPress={() => resolveRequest(false)}
-            />
-            <Button
-              variant={request.isDestructive ? 'danger' : 'primary'}
-              label={request.confirmLabel}
-              onPress={() => resolveRequest(true)}
-            />
-          </ButtonRow>
-        </Dialog>
+          footer={
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={request.cancelLabel ?? 'Cancel'}
+                onPress={() => resolveRequest(false)}
+              />
+              <Button
+                variant={request.isDestructive ? 'danger' : 'primary'}
+                label={request.confirmLabel}
+                onPress={() => resolveRequest(true)}
+              />
+            </ButtonRow>
+          }
+        />
       )}
     </ConfirmContext>
   );

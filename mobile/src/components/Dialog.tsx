@@ -9,11 +9,13 @@ interface DialogProps {
   message?: string;
   /** Called for the Android back button. */
   onDismiss: () => void;
-  children: ReactNode;
+  children?: ReactNode;
+  /** Buttons that stay in view when the content scrolls. */
+  footer?: ReactNode;
 }
 
 /** A centred card over a dimmed screen, open while mounted. iOS shows only one at a time. */
-export function Dialog({ title, message, onDismiss, children }: DialogProps) {
+export function Dialog({ title, message, onDismiss, children, footer }: DialogProps) {
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -37,6 +39,7 @@ export function Dialog({ title, message, onDismiss, children }: DialogProps) {
             {message ? <AppText color={colors.textMuted}>{message}</AppText> : null}
             {children}
           </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -59,4 +62,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   content: { gap: spacing.md, padding: spacing.lg },
+  footer: { padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, shadows, spacing, tones } from '../theme';
+import { radii, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useConfirm } from './ConfirmProvider';
@@ -57,9 +57,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.sm,
     paddingLeft: spacing.md,
-    borderRadius: radii.lg,
+    borderRadius: radii.md,
     backgroundColor: tones.warning.background,
-    ...shadows.floating,
   },
   text: { flexGrow: 1, flexBasis: 96 },
 });

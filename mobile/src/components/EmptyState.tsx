@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, iconSizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -15,7 +15,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <Icon name={icon} size={iconSizes.emptyState} color={colors.inputOutline} />
       <AppText variant="heading" isCentered>
         {title}
@@ -26,14 +30,14 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
         </AppText>
       ) : null}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 
 export function LoadingState({ label }: { label: string }) {
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
+      <ActivityIndicator accessibilityLabel={label} size="large" color={colors.primary} />
       <AppText color={colors.textMuted} isCentered>
         {label}
       </AppText>

@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, iconSizes, radii, spacing, tones, type Tone } from '../theme';
 import { AppText } from './AppText';
+import { useFontScale } from './fontScale';
 import { Icon, type IconName } from './Icon';
+
+const MIN_TILE_WIDTH_DP = 130;
 
 interface FigureTileProps {
   value: string;
@@ -13,6 +16,7 @@ interface FigureTileProps {
 }
 
 export function FigureTile({ value, label, icon, tone = 'primary' }: FigureTileProps) {
+  const fontScale = useFontScale();
   const { foreground, background } = tones[tone];
   return (
     <LinearGradient
@@ -20,7 +24,7 @@ export function FigureTile({ value, label, icon, tone = 'primary' }: FigureTileP
       colors={[background, colors.card]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={styles.tile}
+      style={[styles.tile, { minWidth: MIN_TILE_WIDTH_DP * fontScale }]}
     >
       <AppText variant="heading" color={foreground} isNumeric>
         {value}
@@ -37,7 +41,7 @@ export function FigureTile({ value, label, icon, tone = 'primary' }: FigureTileP
   );
 }
 
-/** Lays out FigureTile children two to a row. */
+/** Lays out FigureTile children two to a row, or one with large text. */
 export function FigureGrid({ children }: { children: ReactNode }) {
   return <View style={styles.grid}>{children}</View>;
 }

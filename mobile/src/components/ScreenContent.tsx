@@ -1,22 +1,13 @@
-import type { Ref } from 'react';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  type FlatListProps,
-  type ScrollViewProps,
-} from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { spacing } from '../theme';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewProps,
+} from './KeyboardAwareScrollView';
 
 /** The padded, scrolling body of a form or detail screen. */
-export function ScreenScrollView(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...props}
-    />
-  );
+export function ScreenScrollView(props: KeyboardAwareScrollViewProps) {
+  return <KeyboardAwareScrollView contentContainerStyle={styles.content} {...props} />;
 }
 
 /** The padded, virtualized body of a list screen. */

@@ -2,6 +2,7 @@ import { LIMITS } from '@swardline/core';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, spacing } from '../theme';
 import { inputStyles } from './Field';
+import { MAX_FONT_SCALES } from './fontScale';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -23,6 +24,7 @@ export function SearchBox({ label, value, onChangeText }: SearchBoxProps) {
         value={value}
         onChangeText={onChangeText}
         maxLength={LIMITS.nameLength}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

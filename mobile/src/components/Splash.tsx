@@ -7,7 +7,7 @@ export function Splash() {
   return (
     <View style={styles.splash}>
       <BrandMark size={96} />
-      <ActivityIndicator aria-label="Starting Swardline" color={colors.primary} />
+      <ActivityIndicator accessibilityLabel="Starting Swardline" color={colors.primary} />
     </View>
   );
 }

@@ -17,7 +17,8 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
         {hint ? <AppText variant="detail">{hint}</AppText> : null}
       </View>
       <Switch
-        aria-label={label}
+        // Switch does not translate `aria-label` to the native prop.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={spacing.md}

@@ -1,8 +1,9 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Field, inputStyles, type FieldProps } from './Field';
+import { MaxFontScaleContext } from './fontScale';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** A unit symbol, shown inside the box. */
@@ -21,12 +22,14 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={[inputStyles.box, Boolean(error) && inputStyles.invalidBox]}>
         <TextInput
           aria-label={unit ? `${label} (${unit})` : label}
           placeholderTextColor={colors.placeholder}
+          maxFontSizeMultiplier={maxFontScale}
           {...inputProps}
           style={[
             inputStyles.text,

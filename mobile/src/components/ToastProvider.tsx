@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../theme';
 import { AppText } from './AppText';
+import { MAX_FONT_SCALES } from './fontScale';
 import { Icon } from './Icon';
 
 const TOAST_DURATION_MS = 2500;
@@ -38,6 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
             variant="label"
             color={colors.onPrimary}
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.topBar}
             style={styles.message}
           >
             {toast.message}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, gradients, MIN_TOUCH_TARGET, spacing } from '../theme';
 import { AppText } from './AppText';
 import { BrandMark } from './BrandMark';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from './fontScale';
 import { IconButton } from './IconButton';
 
 export interface TopBarProps {
@@ -30,17 +31,19 @@ export function TopBar({ title, subtitle, isRoot, actions }: TopBarProps) {
       ) : (
         <IconButton icon="arrow-back-outline" label="Back" onPress={navigation.goBack} />
       )}
-      <View style={styles.titles}>
-        <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="detail" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {subtitle}
+      <MaxFontScaleContext value={MAX_FONT_SCALES.topBar}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="heading" numberOfLines={1}>
+            {title}
           </AppText>
-        ) : null}
-      </View>
-      {actions}
+          {subtitle ? (
+            <AppText variant="detail" numberOfLines={1}>
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {actions}
+      </MaxFontScaleContext>
     </LinearGradient>
   );
 }
@@ -55,5 +58,10 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.outline,
   },
   rootBar: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  titles: { flex: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  titles: {
+    flex: 1,
+    paddingRight: spacing.xs,
+    minHeight: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+  },
 });

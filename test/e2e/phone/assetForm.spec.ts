@@ -185,6 +185,15 @@ test('an invalid size shows its error and takes the focus', async ({ phone }) =>
   await expect(getTextbox(phone, 'Height')).toBeFocused();
 });
 
+test('the focused field stays in view when the keyboard shortens the form', async ({ phone }) => {
+  await dropTree(phone);
+  await getTextbox(phone, 'Notes').tap();
+
+  await phone.setViewportSize({ width: 360, height: 340 });
+
+  await expect(getTextbox(phone, 'Notes')).toBeInViewport({ ratio: 1 });
+});
+
 test('warns of a duplicate label', async ({ phone }) => {
   await dropTree(phone);
   await tapButton(phone, 'Save and next');

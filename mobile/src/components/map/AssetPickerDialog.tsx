@@ -23,7 +23,11 @@ interface AssetPickerDialogProps {
 export function AssetPickerDialog({ assets, onSelect, onDismiss }: AssetPickerDialogProps) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
-    <Dialog title={`${formatCount(assets.length, 'asset')} here`} onDismiss={onDismiss}>
+    <Dialog
+      title={`${formatCount(assets.length, 'asset')} here`}
+      onDismiss={onDismiss}
+      footer={<Button variant="secondary" label="Close" onPress={onDismiss} />}
+    >
       {assets.slice(0, visibleCount).map((asset) => (
         <ListCard
           key={asset.id}
@@ -41,7 +45,6 @@ export function AssetPickerDialog({ assets, onSelect, onDismiss }: AssetPickerDi
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-      <Button variant="secondary" label="Close" onPress={onDismiss} />
     </Dialog>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { GpsChip } from './GpsChip';
@@ -51,7 +51,13 @@ export function MapControls({
           />
         )}
       </View>
-      <View style={styles.banner}>{banner}</View>
+      <ScrollView
+        bounces={false}
+        style={styles.banners}
+        contentContainerStyle={styles.bannerContent}
+      >
+        {banner}
+      </ScrollView>
       <View style={[styles.bottomRow, mapHeight < MIN_TWO_ROW_HEIGHT_DP && styles.hidden]}>
         <View style={styles.zoomButtons}>
           <IconButton icon="remove-outline" label="Zoom out" onPress={() => onZoom(-1)} />
@@ -80,7 +86,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   chip: { marginRight: 'auto', borderRadius: radii.md, pointerEvents: 'none', ...shadows.floating },
-  banner: { flexGrow: 1, gap: spacing.sm, pointerEvents: 'box-none' },
+  banners: { flexGrow: 0, marginBottom: 'auto', borderRadius: radii.md },
+  bannerContent: { gap: spacing.sm },
   bottomRow: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.sm },
   hidden: { display: 'none' },
   zoomButtons: {

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '../fontScale';
 import { IconButton } from '../IconButton';
+import { KeyboardAwareScrollView } from '../KeyboardAwareScrollView';
 
 interface MapPanelProps {
   title?: string;
@@ -14,19 +16,21 @@ interface MapPanelProps {
 /** A tool's controls, below ProjectMapView. Scrolls when the keyboard or large text leaves no room. */
 export function MapPanel({ title, onClose, children }: MapPanelProps) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" bounces={false} style={styles.panel}>
-      {title ? (
-        <View style={styles.header}>
-          <AppText role="status" aria-live="polite" variant="bodyStrong" style={styles.title}>
-            {title}
-          </AppText>
-          {onClose && <IconButton icon="close-outline" label="Close tool" onPress={onClose} />}
-        </View>
-      ) : null}
-      {children ? (
-        <View style={[styles.content, !title && styles.untitledContent]}>{children}</View>
-      ) : null}
-    </ScrollView>
+    <KeyboardAwareScrollView bounces={false} style={styles.panel}>
+      <MaxFontScaleContext value={MAX_FONT_SCALES.map}>
+        {title ? (
+          <View style={styles.header}>
+            <AppText role="status" aria-live="polite" variant="bodyStrong" style={styles.title}>
+              {title}
+            </AppText>
+            {onClose && <IconButton icon="close-outline" label="Close tool" onPress={onClose} />}
+          </View>
+        ) : null}
+        {children ? (
+          <View style={[styles.content, !title && styles.untitledContent]}>{children}</View>
+        ) : null}
+      </MaxFontScaleContext>
+    </KeyboardAwareScrollView>
   );
 }
 

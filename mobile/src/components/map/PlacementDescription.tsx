@@ -14,8 +14,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../store';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { useFontScale } from '../fontScale';
 import { Icon, type IconName } from '../Icon';
 import { Notice } from '../Notice';
+
+const MIN_TEXT_WIDTH_DP = 88;
 
 export const PLACE_METHOD_ICONS: Record<PlaceMethod, IconName> = {
   tap: { glyph: 'gesture-tap' },
@@ -37,6 +40,7 @@ interface PlacementDescriptionProps {
 /** How a pin was placed and how accurately, with a warning when that is poor. */
 export function PlacementDescription({ placement, actions }: PlacementDescriptionProps) {
   const { unitSystem } = useSettings();
+  const fontScale = useFontScale();
   const { placeMethod, accuracyM } = placement;
   const isFromGps = placeMethod !== 'tap';
   const accuracyText = accuracyM === null ? 'unknown' : formatAccuracy(accuracyM, unitSystem);
@@ -44,13 +48,13 @@ export function PlacementDescription({ placement, actions }: PlacementDescriptio
     <>
       <View style={styles.row}>
         <Icon name={PLACE_METHOD_ICONS[placeMethod]} color={colors.primaryDark} />
-        <View style={styles.text}>
+        <View style={{ flexGrow: 1, flexBasis: MIN_TEXT_WIDTH_DP * fontScale }}>
           <AppText variant="label">{describePlaceMethod(placement, unitSystem)}</AppText>
           <AppText variant="detail">
             {isFromGps ? `Accuracy ${accuracyText}` : formatPosition(placement)}
           </AppText>
         </View>
-        {actions}
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
       {isFromGps && isAccuracyPoor(accuracyM) && (
         <Notice tone="warning" message={describePoorAccuracy(accuracyM, unitSystem)} />
@@ -61,5 +65,5 @@ export function PlacementDescription({ placement, actions }: PlacementDescriptio
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  text: { flexGrow: 1, flexBasis: 88 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -11,6 +11,7 @@ import {
   useSettings,
   useUpdateSettings,
 } from '../../store';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '../fontScale';
 import { useLiveFix } from '../location/useLiveFix';
 import { Notice } from '../Notice';
 import { useAsyncAction } from '../useAsyncAction';
@@ -163,7 +164,9 @@ export function ProjectMapView(props: ProjectMapViewProps) {
 
   return (
     <View role="region" aria-label="Map" onLayout={handleLayout} style={styles.container}>
-      {size && <SizedMap {...props} size={size} />}
+      <MaxFontScaleContext value={MAX_FONT_SCALES.map}>
+        {size && <SizedMap {...props} size={size} />}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, FlatList, Image, StyleSheet, View } from 'react-native';
 import { usePhotoUploadState, usePhotoUri, useProject } from '../../store';
 import { colors, radii, spacing, tones } from '../../theme';
+import { MAX_FONT_SCALES, MaxFontScaleContext } from '../fontScale';
 import { Icon } from '../Icon';
 import { StatusPill } from '../StatusPill';
 import { Touchable } from '../Touchable';
@@ -32,7 +33,9 @@ function PhotoThumbnail({ photoId, label, onPress }: PhotoThumbnailProps) {
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       ) : null}
       <View style={styles.uploadState}>
-        <StatusPill {...uploadState} />
+        <MaxFontScaleContext value={MAX_FONT_SCALES.thumbnail}>
+          <StatusPill {...uploadState} />
+        </MaxFontScaleContext>
       </View>
     </Touchable>
   );

@@ -3,7 +3,7 @@ import { loginRequestSchema } from '@swardline/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
@@ -11,6 +11,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
+import { KeyboardAwareScrollView } from '../../components/KeyboardAwareScrollView';
 import { Notice } from '../../components/Notice';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { usePorts } from '../../device/PortsContext';
@@ -33,7 +34,7 @@ export function SignInScreen() {
     <LinearGradient colors={gradients.signIn} style={styles.fill}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafeAreaView style={styles.fill}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <KeyboardAwareScrollView contentContainerStyle={styles.content}>
             <View style={styles.brand}>
               <BrandMark size={80} />
               <AppText role="heading" variant="title">
@@ -88,7 +89,7 @@ export function SignInScreen() {
                 onPress={() => opener.openUrl(forgotPasswordUrl)}
               />
             </Card>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         </SafeAreaView>
       </KeyboardAvoidingView>
     </LinearGradient>

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { AssetEditor } from './form/AssetEditor';
 import { useInitialDraft } from './form/useInitialDraft';
-import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 
 export function AssetFormScreen({ navigation, route }: ScreenProps<'AssetForm'>) {
   const { projectId } = route.params;

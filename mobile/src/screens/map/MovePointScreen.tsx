@@ -16,7 +16,7 @@ export function MovePointScreen({ route }: ScreenProps<'MovePoint'>) {
   if (asset) {
     const savePlacement = async (placement: Placement) => {
       await saveRecord('asset', { ...asset, ...placement }, asset);
-      showToast(`${getAssetName(asset)} moved`);
+      showToast(`Moved ${getAssetName(asset)}`);
     };
     return (
       <MovePointEditor

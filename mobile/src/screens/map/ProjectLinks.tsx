@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { MAX_FONT_SCALES } from '../../components/fontScale';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useProjectSummary } from '../../store';
 import { colors, tones } from '../../theme';
-import { MAX_BAR_FONT_SCALE } from './ToolButton';
 
 const LINKS = [
   { route: 'AssetList', label: 'Assets', icon: 'list-outline' },
@@ -31,8 +31,12 @@ export function ProjectLinks() {
             style={styles.link}
           >
             <Icon name={icon} size={20} color={color} />
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {hasCount ? `${label} (${unsyncedCount})` : label}{' '}
+            <AppText
+              variant="caption"
+              color={color}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.toolBar}
+            >
+              {hasCount ? `${label} (${unsyncedCount})` : label}
             </AppText>
           </Touchable>
         );

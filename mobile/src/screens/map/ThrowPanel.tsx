@@ -2,6 +2,7 @@ import { getLengthSymbol } from '@swardline/core';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { useFontScale } from '../../components/fontScale';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { MapPanel } from '../../components/map/MapPanel';
@@ -21,6 +22,7 @@ const COMPASS_FAULT_MESSAGES: Record<CompassFault, string> = {
 
 export function ThrowPanel({ tool }: { tool: ThrowTool }) {
   const { unitSystem } = useSettings();
+  const isButtonInline = useFontScale() <= 1;
   const { control, origin, bearingDeg, isLocked, compassFault, setIsLocked, nudgeBearing } = tool;
   return (
     <MapPanel>
@@ -63,8 +65,8 @@ export function ThrowPanel({ tool }: { tool: ThrowTool }) {
               </>
             }
           />
-          <View style={styles.distanceRow}>
-            <View style={styles.distanceField}>
+          <View style={[styles.distance, isButtonInline && styles.distanceRow]}>
+            <View style={isButtonInline && styles.distanceField}>
               <FormTextField
                 control={control}
                 name="distanceM"
@@ -79,7 +81,7 @@ export function ThrowPanel({ tool }: { tool: ThrowTool }) {
               label="Place pin"
               disabled={!tool.canSubmit}
               onPress={tool.submitThrow}
-              style={styles.placeButton}
+              style={isButtonInline && styles.placeButton}
             />
           </View>
         </View>
@@ -92,13 +94,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   dialColumn: { gap: spacing.md },
   fieldColumn: { flex: 1, gap: spacing.sm },
-  distanceRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    columnGap: spacing.sm,
-  },
-  distanceField: { flexGrow: 1, flexBasis: 104 },
+  distance: { gap: spacing.sm },
+  distanceRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  distanceField: { flex: 1 },
   // Aligns the button with the input, below the field's label.
   placeButton: { marginTop: typography.label.lineHeight + spacing.xs, minHeight: 50 },
 });

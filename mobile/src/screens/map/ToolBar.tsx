@@ -1,6 +1,7 @@
 import { PLACE_METHODS, type PlaceMethod } from '@swardline/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { MapPanel } from '../../components/map/MapPanel';
 import { PLACE_METHOD_ICONS } from '../../components/map/PlacementDescription';
 import { colors, spacing } from '../../theme';
@@ -32,7 +33,7 @@ export function ToolBar({ tools, idlePanel, primaryTool, extraButton }: ToolBarP
       {activeTool === 'tap' && <MapPanel title="Tap the map to place a pin" onClose={closeTool} />}
       {activeTool === 'drop' && <MapPanel title={WAITING_FOR_FIX_MESSAGE} onClose={closeTool} />}
       {activeTool === 'throw' && <ThrowPanel tool={throwTool} />}
-      <View style={styles.buttons}>
+      <DoubleTapGuard style={styles.buttons}>
         {PLACE_METHODS.map((tool) => (
           <ToolButton
             key={tool}
@@ -47,7 +48,7 @@ export function ToolBar({ tools, idlePanel, primaryTool, extraButton }: ToolBarP
           />
         ))}
         {extraButton}
-      </View>
+      </DoubleTapGuard>
     </>
   );
 }

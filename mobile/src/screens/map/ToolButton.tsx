@@ -1,12 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { MAX_FONT_SCALES } from '../../components/fontScale';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { colors, gradients, radii, spacing } from '../../theme';
-
-/** Four or five labels share a 360 dp row, which leaves little room for scaling. */
-export const MAX_BAR_FONT_SCALE = 1.2;
 
 interface ToolButtonProps {
   label: string;
@@ -44,7 +42,7 @@ export function ToolButton({
         variant={isPrimary ? 'bodyStrong' : 'caption'}
         color={color}
         isCentered
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.toolBar}
       >
         {label}
       </AppText>

@@ -6,9 +6,10 @@ import {
 } from '@swardline/core';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Field, inputStyles } from '../../../components/Field';
+import { useFontScale } from '../../../components/fontScale';
 import { FormTextField } from '../../../components/FormTextField';
 import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
@@ -26,7 +27,7 @@ const MIN_COLUMN_WIDTH = 130;
 export function IdentityFields({ form, assetId }: { form: AssetForm; assetId: string }) {
   const assets = useRecords('asset');
   const { suggestLabel } = useNewAssetDefaults();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isChoosingType, setIsChoosingType] = useState(false);
   const [type, label] = useWatch({ control: form.control, name: ['type', 'label'] });
   const deferredLabel = useDeferredValue(label, '');

@@ -1,7 +1,8 @@
 import { getLengthSymbol, type UnitSystem } from '@swardline/core';
 import { useRef, type RefObject } from 'react';
 import { useController, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { useFontScale } from '../../../components/fontScale';
 import { TextField } from '../../../components/TextField';
 import { spacing } from '../../../theme';
 import { DerivedDiameter } from './DerivedDiameter';
@@ -55,7 +56,7 @@ export function SizeFields({ form, unitSystem, trunkInputRef }: SizeFieldsProps)
   const heightInputRef = useRef<TextInput>(null);
   const canopyInputRef = useRef<TextInput>(null);
   const { errors } = useFormState({ control });
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isCircumference, extraStems] = useWatch({
     control,
     name: ['isCircumference', 'extraStems'],

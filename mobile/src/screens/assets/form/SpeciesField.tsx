@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
+import { useFontScale } from '../../../components/fontScale';
 import { IconButton } from '../../../components/IconButton';
 import { useRecords } from '../../../store';
 import { spacing } from '../../../theme';
@@ -12,6 +13,9 @@ import { useCommonNames } from '../useCommonNames';
 import { SpeciesSearchModal } from './SpeciesSearchModal';
 import type { AssetForm } from './useAssetForm';
 
+const CHIP_WIDTH_DP = 124;
+/** Leaves the start of a second chip in view at 360 dp, which shows that the row scrolls. */
+const MAX_CHIP_WIDTH_DP = 200;
 const NO_SPECIES: RecordedSpecies = { speciesName: '', speciesRefId: null };
 
 function moveToFront(options: RecordedSpecies[], species: RecordedSpecies): RecordedSpecies[] {
@@ -28,6 +32,7 @@ interface SpeciesFieldProps {
 export function SpeciesField({ form, onRecentSelected }: SpeciesFieldProps) {
   const { control } = form;
   const assets = useRecords('asset');
+  const chipWidth = Math.min(CHIP_WIDTH_DP * useFontScale(), MAX_CHIP_WIDTH_DP);
   const commonNames = useCommonNames();
   const { field, fieldState } = useController({ control, name: 'attributes.speciesName' });
   const speciesRefId = useWatch({ control, name: 'attributes.speciesRefId' });
@@ -76,7 +81,7 @@ export function SpeciesField({ form, onRecentSelected }: SpeciesFieldProps) {
                   label={commonNames.get(species.speciesRefId) ?? species.speciesName}
                   isSelected={species.speciesName === field.value}
                   onPress={() => toggleOption(species)}
-                  style={styles.chip}
+                  style={[styles.chip, { maxWidth: chipWidth }]}
                 />
               ))}
             </ChipRow>
@@ -93,5 +98,5 @@ export function SpeciesField({ form, onRecentSelected }: SpeciesFieldProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   chips: { flex: 1 },
-  chip: { maxWidth: 124, paddingHorizontal: spacing.sm },
+  chip: { paddingHorizontal: spacing.sm },
 });

@@ -92,6 +92,7 @@ export function SpeciesSearchModal({ onSelect, onClose }: SpeciesSearchModalProp
         </View>
         <FlatList
           data={results}
+          keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingBottom: insets.bottom }}
           keyExtractor={({ species }) => species.speciesRefId ?? ''}
