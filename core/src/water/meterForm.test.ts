@@ -16,6 +16,12 @@ describe('meter form schema', () => {
     ]);
   });
 
+  test.each(['gallons', 'cubic_feet'])('reads the comma of 30,000 %s as thousands', (unit) => {
+    expect(parseForm({ unit, budgets: { '2026-06': '30,000' } }).data.budgets).toEqual([
+      { month: '2026-06', volume: 30_000 },
+    ]);
+  });
+
   test('keeps budgets that are older than the editable months', () => {
     const budgets = [{ month: '2015-01', volume: 12.5 }];
     expect(parseForm({}, createMeter({ budgets })).data.budgets).toEqual(budgets);
@@ -26,7 +32,7 @@ describe('meter form schema', () => {
     [{ multiplier: '' }, ['multiplier']],
     [{ multiplier: '0' }, ['multiplier']],
     [{ budgets: { '2026-06': '-1' } }, ['budgets', '2026-06']],
-    [{ budgets: { '2026-06': '30,000' } }, ['budgets', '2026-06']],
+    [{ unit: 'm3', budgets: { '2026-06': '30,000' } }, ['budgets', '2026-06']],
   ])('rejects %j at its field', (values, path) => {
     expect(parseForm(values).error.issues).toMatchObject([{ path }]);
   });

@@ -37,7 +37,7 @@ function listBudgets(volumesByMonth: Record<string, number | null>): Budget[] {
     .sort((first, second) => (first.month < second.month ? -1 : 1));
 }
 
-export const meterFormSchema = z.object({
+const meterFieldsSchema = z.object({
   label: meterSchema.shape.label,
   unit: meterSchema.shape.unit,
   /** Blank for a meter that is not on the map. */
@@ -46,8 +46,19 @@ export const meterFormSchema = z.object({
   budgetPeriod: meterSchema.shape.budgetPeriod,
   budgets: z.record(z.string(), budgetTextSchema).transform(listBudgets),
 });
-export type MeterFormValues = z.input<typeof meterFormSchema>;
-export type MeterFields = z.output<typeof meterFormSchema>;
+export type MeterFormValues = z.input<typeof meterFieldsSchema>;
+export type MeterFields = z.output<typeof meterFieldsSchema>;
+
+/** No budget is set in thousandths of a gallon or cubic foot, so there "30,000" is unambiguous. */
+function removeThousandsCommas(values: MeterFormValues): MeterFormValues {
+  if (values.unit !== 'gallons' && values.unit !== 'cubic_feet') return values;
+  const entries = Object.entries(values.budgets).map(
+    ([month, text]) => [month, text.trim().replace(/^([1-9]\d{0,2}),(\d{3})$/, '$1$2')] as const,
+  );
+  return { ...values, budgets: Object.fromEntries(entries) };
+}
+
+export const meterFormSchema = z.transform(removeThousandsCommas).pipe(meterFieldsSchema);
 
 export const NEW_METER_FIELDS: MeterFields = {
   label: '',
