@@ -91,6 +91,22 @@ test('a typed reading and its photo survive a kill', async ({ openReadingForm, f
   await expect(getButton(phone, 'Photo 1, New')).toBeVisible();
 });
 
+test('a correction that a kill interrupted is marked in the history', async ({
+  openMeters,
+  firm,
+}) => {
+  const phone = await openMeters([HCF_METER]);
+  await tapButton(phone, /^North lawn/);
+  await tapButton(phone, /^4,500/);
+  await getReadingInput(phone).fill('4501');
+  await takeDialPhoto(phone);
+
+  await restartApp(phone, firm.project);
+  await tapButton(phone, 'Meters');
+  await tapButton(phone, /^North lawn/);
+  await expect(getText(phone, 'Unsaved correction')).toBeVisible();
+});
+
 test('a failed save keeps the reading for another try', async ({ openReadingForm }) => {
   const phone = await openReadingForm(HCF_METER);
   await setSimulator(phone, { isDiskFull: true });

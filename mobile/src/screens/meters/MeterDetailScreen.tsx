@@ -1,6 +1,7 @@
 import { describeLastReading, formatMeterScale } from '@swardline/core';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
@@ -10,7 +11,6 @@ import { useCurrentTimeMs } from '../../components/useCurrentTimeMs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store';
 import { colors } from '../../theme';
-import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { MeterPills } from './MeterPills';
 import { METER_ICON, WATER_COLOR } from './meterStyle';
 import { MonthChartCard } from './MonthChartCard';

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/ConfirmProvider';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -23,7 +24,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useCurrentUser, useRecord, useRecordActions } from '../../store';
 import { colors } from '../../theme';
 import { BudgetFields } from './BudgetFields';
-import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { MeterSetupFields } from './MeterSetupFields';
 import { useProjectToday } from './useMeterSummaries';
 

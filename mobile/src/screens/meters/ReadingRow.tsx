@@ -15,8 +15,9 @@ import { Icon } from '../../components/Icon';
 import { PhotoStrip } from '../../components/photos/PhotoStrip';
 import { StatusPill } from '../../components/StatusPill';
 import { Touchable } from '../../components/Touchable';
-import { useProject, useSettings } from '../../store';
+import { useLocalValue, useProject, useSettings } from '../../store';
 import { colors, iconSizes, spacing } from '../../theme';
+import { defineReadingDraft } from './readingDraft';
 
 interface ReadingRowProps {
   summary: MeterSummary;
@@ -27,6 +28,7 @@ interface ReadingRowProps {
 export function ReadingRow({ summary: { meter, readings }, reading, onPress }: ReadingRowProps) {
   const project = useProject();
   const { unitSystem } = useSettings();
+  const draft = useLocalValue(defineReadingDraft(reading.id));
   const { interval, note } = getHistoryEntry(readings, readings.indexOf(reading), meter.multiplier);
   const timeText = useMemo(
     () => formatProjectDateTime(reading.readAt, project.timeZone),
@@ -52,6 +54,7 @@ export function ReadingRow({ summary: { meter, readings }, reading, onPress }: R
           {timeText} · {getAuthorName(project, reading.createdBy)}
         </AppText>
         {note && <StatusPill label={note.label} tone={note.tone} />}
+        {draft && <StatusPill label="Unsaved correction" tone="warning" icon="create-outline" />}
       </Touchable>
       <PhotoStrip parentId={reading.id} />
     </Card>
