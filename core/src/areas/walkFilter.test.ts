@@ -98,3 +98,11 @@ test('fixes after a gap of ten minutes are skipped as a timeout', () => {
     distancesM: [0],
   });
 });
+
+test.each([
+  [10, false],
+  [30, true],
+])('%d missing fixes make a gap: %s', (missingFixCount, expected) => {
+  const fixes = createFixes(sampleRoute(parseOffsets('0,0 80,0'))).toSpliced(5, missingFixCount);
+  expect(filterWalkFixes(createWalkFilter(0), fixes, undefined).filter.hasGap).toBe(expected);
+});

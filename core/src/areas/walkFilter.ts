@@ -15,6 +15,9 @@ const JUMP_TOLERANCE_M = 6;
 /** This many consecutive fixes that agree with each other override the last accepted fix. */
 const JUMP_RECOVERY_FIX_COUNT = 5;
 
+/** A straight edge between accepted fixes that are farther apart may cut off a corner. */
+const MAX_FIX_SPACING_M = 20;
+
 /** After a longer gap between fixes the user may have left the site. */
 const FIX_TIMEOUT_MS = 5 * 60_000;
 
@@ -30,10 +33,12 @@ export interface WalkFilter {
   jumpFixes: readonly Fix[];
   /** Why the latest fix was skipped, or null when it was accepted. */
   skipReason: FixSkipReason | null;
+  /** True once two consecutive accepted fixes were more than MAX_FIX_SPACING_M apart. */
+  hasGap: boolean;
 }
 
 export function createWalkFilter(lastTimestampMs: number): WalkFilter {
-  return { lastTimestampMs, recentFixes: [], jumpFixes: [], skipReason: null };
+  return { lastTimestampMs, recentFixes: [], jumpFixes: [], skipReason: null, hasGap: false };
 }
 
 /** Returns null when the accuracy of `fix` is poor or unknown. */
@@ -54,17 +59,19 @@ function updateFilter(filter: WalkFilter, fix: Fix): WalkFilter {
   }
   if (!createWalkedVertex(fix)) return { ...filter, lastTimestampMs, skipReason: 'poor' };
 
-  if (!isJump(filter.recentFixes.at(-1), fix)) {
+  const previousFix = filter.recentFixes.at(-1);
+  const hasGap = filter.hasGap || getDistanceM(previousFix ?? fix, fix) > MAX_FIX_SPACING_M;
+  if (!isJump(previousFix, fix)) {
     const recentFixes = [...filter.recentFixes, fix].filter(
       (recentFix) => lastTimestampMs - recentFix.timestampMs <= MOTION_WINDOW_MS,
     );
-    return { lastTimestampMs, recentFixes, jumpFixes: [], skipReason: null };
+    return { lastTimestampMs, recentFixes, jumpFixes: [], skipReason: null, hasGap };
   }
 
   const jumpFixes = isJump(filter.jumpFixes.at(-1), fix) ? [fix] : [...filter.jumpFixes, fix];
   return jumpFixes.length < JUMP_RECOVERY_FIX_COUNT
     ? { ...filter, lastTimestampMs, jumpFixes, skipReason: 'jump' }
-    : { lastTimestampMs, recentFixes: jumpFixes, jumpFixes: [], skipReason: null };
+    : { lastTimestampMs, recentFixes: jumpFixes, jumpFixes: [], skipReason: null, hasGap };
 }
 
 function shouldDropVertex(

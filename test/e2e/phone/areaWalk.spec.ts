@@ -143,6 +143,14 @@ test('jumping fixes are skipped with a message', async ({ phone }) => {
   await expectVertexCount(phone, 1);
 });
 
+test('a corner walked with the screen off and no background GPS is reported', async ({ phone }) => {
+  await startAutoDrop(phone);
+  await setSimulator(phone, { isForeground: false });
+  await walkThrough(phone, '30,0 30,20');
+  await setSimulator(phone, { isForeground: true });
+  await expect(getText(phone, 'GPS missed part of the walk')).toBeVisible();
+});
+
 test('Trim repairs an overshoot, and Undo restores it', async ({ phone }) => {
   await startAutoDrop(phone);
   await walkThrough(phone, '30,0 30,20 2,20 2,-4 10,-2');

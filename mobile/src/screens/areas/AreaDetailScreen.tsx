@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmProvider';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { DetailRow } from '../../components/DetailRow';
 import { FigureGrid, FigureTile } from '../../components/FigureTile';
 import { IconButton } from '../../components/IconButton';
@@ -24,7 +25,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useProject, useRecord, useRecordActions, useSettings } from '../../store';
 import { AreaCard } from './AreaCard';
 import { formatPerimeter } from './formatAreaSize';
-import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { NarrowStripNotice } from './NarrowStripNotice';
 
 const METHOD_LABELS = { tap: 'Tapped on the map', walk: 'Walked with GPS' } as const;

@@ -10,11 +10,11 @@ import {
 } from '@swardline/core';
 import { useEffect, useState } from 'react';
 import { useAreaDraftActions } from '../../components/areas/useAreaDraft';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { useProject, useRecord, useRecordActions, useRecords } from '../../store';
 import { AreaForm, useAreaForm } from './AreaForm';
-import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 
 function getClosedGeometry(vertices: readonly ShapeVertex[]): AreaGeometry {
   const measurement = measureArea(vertices);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRecord } from '../../store';
-import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { NewShapeEditor } from './NewShapeEditor';
 import { SavedShapeEditor } from './SavedShapeEditor';
 

@@ -12,6 +12,7 @@ import { useAreaDraft } from '../../components/areas/useAreaDraft';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { useConfirm } from '../../components/ConfirmProvider';
+import { IconButton } from '../../components/IconButton';
 import { LocationPrompt } from '../../components/location/LocationPrompt';
 import { useLocationAccess } from '../../components/location/useLocationAccess';
 import { ProjectMapView } from '../../components/map/ProjectMapView';
@@ -71,7 +72,11 @@ export function NewShapeEditor() {
       subtitle={formatCount(vertices.length, 'vertex', 'vertices')}
       actions={
         vertices.length > 0 && (
-          <Button variant="text" label="Start over" onPress={() => runAction(clearShape)} />
+          <IconButton
+            icon="trash-outline"
+            label="Start over"
+            onPress={() => runAction(clearShape)}
+          />
         )
       }
     >

@@ -6,7 +6,6 @@ import {
   isFixFresh,
   MAX_FIX_AGE_MS,
   type Fix,
-  type FixSkipReason,
   type WalkFilter,
 } from '@swardline/core';
 import type { ActiveWalk } from '../../../components/areas/useActiveWalk';
@@ -18,11 +17,10 @@ import type { ShapeStore } from '../shape/shapeStore';
 /** Limits the fixes that are read again each second while the user stands still. */
 const MAX_BUFFERED_FIX_COUNT = 30;
 
-export interface WalkState {
+export interface WalkState extends Pick<WalkFilter, 'skipReason' | 'hasGap'> {
   isRecording: boolean;
   /** Whether recording continues with the screen off, or why not. Null until known. */
   background: 'tracking' | 'disabled' | 'denied' | 'failed' | null;
-  skipReason: FixSkipReason | null;
 }
 
 interface WalkRecorderOptions {
@@ -42,7 +40,12 @@ export class WalkRecorder {
   /** The filter ignores a fix older than its latest, so no task may overtake a storage read. */
   private readonly queue = new TaskQueue();
   private filter: WalkFilter = createWalkFilter(0);
-  private state: WalkState = { isRecording: false, background: null, skipReason: null };
+  private state: WalkState = {
+    isRecording: false,
+    background: null,
+    skipReason: null,
+    hasGap: false,
+  };
 
   constructor(private readonly options: WalkRecorderOptions) {}
 
@@ -64,7 +67,7 @@ export class WalkRecorder {
     sinceTimestampMs = this.options.ports.clock.getTimeMs() - MAX_FIX_AGE_MS,
   ): Promise<void> {
     const { activeWalk, projectId, updateDraft } = this.options;
-    this.updateState({ isRecording: true, background: null, skipReason: null });
+    this.updateState({ isRecording: true, background: null, skipReason: null, hasGap: false });
     return this.enqueueTask(async () => {
       this.filter = createWalkFilter(sinceTimestampMs);
       this.updateState({ background: await this.updateTracking().catch(() => 'failed' as const) });
@@ -118,7 +121,7 @@ export class WalkRecorder {
     const lastVertex = shapeStore.getEditor().vertices.at(-1);
     const { filter, vertices } = filterWalkFixes(this.filter, fixes, lastVertex);
     this.filter = filter;
-    this.updateState({ skipReason: filter.skipReason });
+    this.updateState({ skipReason: filter.skipReason, hasGap: filter.hasGap });
     if (vertices.length > 0) {
       shapeStore.applyEdit((editor) => vertices.reduce(addVertex, editor));
       ports.haptics.playTick();

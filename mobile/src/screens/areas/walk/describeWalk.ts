@@ -14,9 +14,9 @@ const BACKGROUND_MESSAGES = {
   failed: 'The screen stays on because background GPS could not start.',
 } as const;
 
-/** Says why no vertex can be dropped now, or returns null. `freshFix` is null while fixes are stale. */
+/** Says why vertices are or were skipped, or returns null. `freshFix` is null while fixes are stale. */
 export function describeWalkProblem(
-  { isRecording, skipReason }: WalkState,
+  { isRecording, skipReason, hasGap }: WalkState,
   freshFix: Fix | null,
 ): string | null {
   if (!freshFix) return 'Waiting for a fresh GPS fix. Old positions are skipped.';
@@ -25,6 +25,8 @@ export function describeWalkProblem(
   if (skipReason === 'timeout')
     return 'Paused after a long gap in GPS. Go back to the last vertex and resume.';
   if (isRecording && skipReason === 'jump') return 'GPS jumped, so that position was skipped.';
+  if (isRecording && hasGap)
+    return 'GPS missed part of the walk, so it is drawn straight. Pause to adjust it.';
   return null;
 }
 
