@@ -46,6 +46,21 @@ test('a revoked link shows "Link revoked"', async ({ openProjectPage, openPage, 
   await expect(getHeading(viewer, 'Link revoked')).toBeVisible();
 });
 
+test('an open viewer shows "Link revoked" when its tab is shown again', async ({
+  openPage,
+  firm,
+}) => {
+  const { id, url } = await firm.manager.api.createShareLink(firm.project.id);
+  const viewer = await openPage(url);
+  await expect(getHeading(viewer, firm.project.name)).toBeVisible();
+  await viewer.waitForLoadState('networkidle');
+
+  await firm.manager.api.revokeShareLink(id);
+  await viewer.locator('body').dispatchEvent('visibilitychange');
+
+  await expect(getHeading(viewer, 'Link revoked')).toBeVisible();
+});
+
 test('an unknown link shows "Link revoked"', async ({ openPage }) => {
   const viewer = await openPage('/s/unknown');
 

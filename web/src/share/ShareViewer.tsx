@@ -1,4 +1,3 @@
-import { hasApiErrorCode } from '@swardline/core';
 import { IoUnlinkOutline } from 'react-icons/io5';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -9,11 +8,12 @@ import { getErrorMessage } from '../getErrorMessage';
 import { BRAND_MARK_URL } from '../styles/brandMarkUrl';
 import { SharedInventory } from './SharedInventory';
 import styles from './ShareViewer.module.css';
+import { isRevokedError, useIsRevoked } from './useIsRevoked';
 import { useSharedProject } from './useSharedProject';
 
 export function ShareViewer({ token }: { token: string }) {
   const query = useSharedProject(token);
-  const isRevoked = hasApiErrorCode(query.error, 'link_revoked');
+  const isRevoked = useIsRevoked(token) || isRevokedError(query.error);
   const project = isRevoked ? undefined : query.data?.project;
 
   return (
