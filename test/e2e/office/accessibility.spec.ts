@@ -35,3 +35,10 @@ for (const { link, button, heading } of CASES) {
     await expectAccessible(page);
   });
 }
+
+test('"Skip to content" moves the keyboard focus past the side bar', async ({ openOffice }) => {
+  const page = await openOffice('projects');
+  await page.getByText('Skip to content').press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'New project' })).toBeFocused();
+});

@@ -71,3 +71,16 @@ test('an unknown project shows the not-found page', async ({ openOffice }) => {
 
   await expect(getHeading(page, 'There is nothing at this address')).toBeVisible();
 });
+
+test('a page whose script cannot be fetched says so beside the side bar', async ({
+  openProjectPage,
+}) => {
+  const page = await openProjectPage('export');
+  await expect(getHeading(page, 'Export')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await page.getByRole('link', { name: 'Meters' }).click();
+
+  await expect(getHeading(page, 'This page could not be opened')).toBeVisible();
+  await expect(page.getByRole('navigation')).toBeVisible();
+});

@@ -10,7 +10,7 @@ interface BaseProps extends Omit<ComponentProps<'button'>, 'children' | 'classNa
 interface ButtonProps extends BaseProps {
   variant?: 'primary' | 'secondary' | 'danger' | 'text';
   icon?: IconType;
-  /** Shows a spinner and ignores clicks. */
+  /** Shows a spinner and ignores clicks. Unlike `disabled`, it keeps the keyboard focus. */
   isBusy?: boolean;
 }
 
@@ -19,7 +19,7 @@ export function Button({
   variant = 'primary',
   icon: Icon,
   isBusy,
-  disabled,
+  onClick,
   ...buttonProps
 }: ButtonProps) {
   return (
@@ -27,7 +27,8 @@ export function Button({
       type="button"
       className={styles[variant]}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      aria-disabled={isBusy}
+      onClick={isBusy ? undefined : onClick}
       {...buttonProps}
     >
       {isBusy ? <Spinner size={18} /> : Icon && <Icon aria-hidden size={18} />}

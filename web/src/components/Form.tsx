@@ -23,7 +23,7 @@ export function Form<Values extends FieldValues, Output>({
 }: FormProps<Values, Output>) {
   const { isSubmitting } = form.formState;
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  // A second submit event can arrive before React has disabled the button.
+  // A second submit event can arrive before `isSubmitting` has been rendered.
   const isSubmittingRef = useRef(false);
 
   async function handleSubmit(event: FormEvent) {

@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { DISCARD_CONFIRMATION, useConfirm } from './ConfirmProvider';
 import { Dialog, type DialogProps } from './Dialog';
 import { Form, type FormProps } from './Form';
+import { useNavigationGuard } from './NavigationGuardProvider';
 
 type FormDialogProps<Values extends FieldValues, Output> = DialogProps &
   Omit<FormProps<Values, Output>, 'onCancel'>;
@@ -15,6 +16,7 @@ export function FormDialog<Values extends FieldValues, Output>({
 }: FormDialogProps<Values, Output>) {
   const confirm = useConfirm();
   const { isDirty, isSubmitting } = formProps.form.formState;
+  useNavigationGuard({ isDirty, isSubmitting });
 
   async function requestClose() {
     // A request in flight cannot be recalled, so the dialog stays open to show its result.

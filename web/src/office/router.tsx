@@ -1,74 +1,67 @@
-import { createBrowserRouter, Navigate, type RouteObject } from 'react-router';
+import { createBrowserRouter, Navigate, Outlet, type RouteObject } from 'react-router';
 import { LoadingState } from '../components/EmptyState';
 import { AccountLayout } from './account/AccountLayout';
 import { ForgotPasswordPage } from './account/ForgotPasswordPage';
 import { SetPasswordPage } from './account/SetPasswordPage';
-import { SignInPage } from './account/SignInPage';
+import { SignOutPage } from './account/SignOutPage';
+import { DocumentsPage } from './documents/DocumentsPage';
+import { ExportPage } from './export/ExportPage';
+import { MaintenancePage } from './maintenance/MaintenancePage';
 import { ProjectLayout } from './projects/ProjectLayout';
 import { ProjectsPage } from './projects/ProjectsPage';
 import { RecordsLayout } from './records/RecordsLayout';
+import { ShareLinksPage } from './sharing/ShareLinksPage';
 import { CrashPage, NotFoundPage } from './shell/errorPages';
 import { OfficeLayout } from './shell/OfficeLayout';
+import { SyncLogPage } from './syncLog/SyncLogPage';
+import { MembersPage } from './team/MembersPage';
+import { TeamPage } from './team/TeamPage';
 
 const projectRoutes: RouteObject[] = [
   { index: true, element: <Navigate to="map" replace /> },
   {
     Component: RecordsLayout,
+    ErrorBoundary: CrashPage,
     children: [
+      // These two are lazy because the map and chart libraries are large.
       {
         path: 'map/*',
-        lazy: { Component: async () => (await import('./editor/MapPage')).MapPage },
-      },
-      {
-        path: 'maintenance',
-        lazy: {
-          Component: async () => (await import('./maintenance/MaintenancePage')).MaintenancePage,
-        },
-      },
-      {
-        path: 'sync-log',
-        lazy: { Component: async () => (await import('./syncLog/SyncLogPage')).SyncLogPage },
+        lazy: async () => ({ Component: (await import('./editor/MapPage')).MapPage }),
       },
       {
         path: 'meters/*',
-        lazy: { Component: async () => (await import('./meters/MetersPage')).MetersPage },
+        lazy: async () => ({ Component: (await import('./meters/MetersPage')).MetersPage }),
       },
+      { path: 'maintenance', Component: MaintenancePage },
+      { path: 'sync-log', Component: SyncLogPage },
     ],
   },
-  {
-    path: 'documents',
-    lazy: { Component: async () => (await import('./documents/DocumentsPage')).DocumentsPage },
-  },
-  {
-    path: 'export',
-    lazy: { Component: async () => (await import('./export/ExportPage')).ExportPage },
-  },
-  {
-    path: 'share-links',
-    lazy: { Component: async () => (await import('./sharing/ShareLinksPage')).ShareLinksPage },
-  },
-  {
-    path: 'members',
-    lazy: { Component: async () => (await import('./team/MembersPage')).MembersPage },
-  },
+  { path: 'documents', Component: DocumentsPage },
+  { path: 'export', Component: ExportPage },
+  { path: 'share-links', Component: ShareLinksPage },
+  { path: 'members', Component: MembersPage },
 ];
 
 const routes: RouteObject[] = [
   {
-    Component: AccountLayout,
+    element: (
+      <AccountLayout>
+        <Outlet />
+      </AccountLayout>
+    ),
     children: [
-      { path: 'sign-in', Component: SignInPage },
       { path: 'forgot-password', Component: ForgotPasswordPage },
       { path: 'set-password', Component: SetPasswordPage },
     ],
   },
+  { path: 'sign-out', Component: SignOutPage },
   {
     Component: OfficeLayout,
     children: [
       { index: true, element: <Navigate to="projects" replace /> },
       { path: 'projects', Component: ProjectsPage },
       { path: 'projects/:projectId', Component: ProjectLayout, children: projectRoutes },
-      { path: 'team', lazy: { Component: async () => (await import('./team/TeamPage')).TeamPage } },
+      { path: 'team', Component: TeamPage },
       { path: '*', Component: NotFoundPage },
     ],
   },

@@ -92,7 +92,8 @@
     background: none;
     cursor: pointer;
 
-    &:disabled {
+    &:disabled,
+    &[aria-disabled='true'] {
       cursor: not-allowed;
       opacity: 0.5;
     }

@@ -1,19 +1,17 @@
-import { Outlet } from 'react-router';
+import type { ReactNode } from 'react';
 import { Brand } from '../../components/Brand';
 import { Card } from '../../components/Card';
 import { QueryProvider } from '../../data/QueryProvider';
 import styles from './AccountLayout.module.css';
 
-export function AccountLayout() {
+export function AccountLayout({ children }: { children: ReactNode }) {
   return (
     <QueryProvider>
       <main className={styles.layout}>
         <div className={styles.brand}>
           <Brand />
         </div>
-        <Card>
-          <Outlet />
-        </Card>
+        <Card>{children}</Card>
       </main>
     </QueryProvider>
   );

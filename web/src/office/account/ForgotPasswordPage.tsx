@@ -42,7 +42,7 @@ export function ForgotPasswordPage() {
           </Form>
         </>
       )}
-      <Link to="/sign-in">Back to sign in</Link>
+      <Link to="/projects">Back to sign in</Link>
     </>
   );
 }

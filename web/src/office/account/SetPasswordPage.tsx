@@ -33,11 +33,8 @@ function SetPasswordForm({ token, link }: { token: string; link: PasswordLink })
     if (!canUseOffice(user)) return setIsPhoneReady(true);
     showToast('Password saved');
     // The link is spent, so a failed login continues to the sign-in page instead of this form.
-    const nextPath = await api.login({ email: user.email, password: request.password }).then(
-      () => '/projects',
-      () => '/sign-in',
-    );
-    await navigate(nextPath, { replace: true });
+    await api.login({ email: user.email, password: request.password }).catch(api.logout);
+    await navigate('/projects', { replace: true });
   }
 
   if (isPhoneReady) {

@@ -1,9 +1,8 @@
 import { RECORD_KIND_LABELS } from '@swardline/core';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useBeforeUnload, useBlocker } from 'react-router';
-import { ConfirmDialog, DISCARD_CONFIRMATION } from '../../components/ConfirmProvider';
 import { Form } from '../../components/Form';
+import { useNavigationGuard } from '../../components/NavigationGuardProvider';
 import { useToast } from '../../components/ToastProvider';
 import { Panel } from '../../inventory/Panel';
 import type { Selection } from '../../map/FeaturePicker';
@@ -32,8 +31,7 @@ export function FormPanel<Values extends FieldValues, Output>({
   const showToast = useToast();
   const { showTables, showRecord } = useMapNavigation();
   const { isSubmitting } = form.formState;
-  const blocker = useBlocker(isDirty && !isSubmitting);
-  useBeforeUnload((event) => isDirty && event.preventDefault());
+  useNavigationGuard({ isDirty, isSubmitting });
 
   async function saveRecord(output: Output) {
     const savedRecord = await onSave(output);
@@ -55,12 +53,6 @@ export function FormPanel<Values extends FieldValues, Output>({
       <Form form={form} submitLabel={`Save ${kind}`} onSubmit={saveRecord} onCancel={closeForm}>
         {children}
       </Form>
-      {blocker.state === 'blocked' && (
-        <ConfirmDialog
-          {...DISCARD_CONFIRMATION}
-          onAnswer={(isConfirmed) => (isConfirmed ? blocker.proceed() : blocker.reset())}
-        />
-      )}
     </Panel>
   );
 }

@@ -11,6 +11,7 @@
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
+  outline: 0;
 }
 
 .skipLink {

@@ -85,7 +85,7 @@
 
   .navigation,
   .footer {
-    flex-direction: row;
+    flex-flow: row wrap;
   }
 
   .account {

@@ -14,11 +14,10 @@ import {
   IoPersonAddOutline,
   IoWaterOutline,
 } from 'react-icons/io5';
-import { NavLink, useParams } from 'react-router';
+import { NavLink, useNavigate, useParams } from 'react-router';
 import { Brand } from '../../components/Brand';
 import { IconButton } from '../../components/Button';
 import { UnitSwitch } from '../../components/UnitSwitch';
-import { api } from '../../data/api';
 import { projectsQuery } from '../projects/projectsQuery';
 import { UserIdentity } from '../team/UserIdentity';
 import styles from './SideBar.module.css';
@@ -55,6 +54,7 @@ function NavigationLinks({ basePath, items }: { basePath: string; items: Navigat
 }
 
 export function SideBar({ manager }: { manager: User }) {
+  const navigate = useNavigate();
   const { projectId } = useParams();
   const project = useQuery(projectsQuery).data?.find(({ id }) => id === projectId);
 
@@ -79,7 +79,11 @@ export function SideBar({ manager }: { manager: User }) {
         <UnitSwitch />
         <div className={styles.account}>
           <UserIdentity user={manager} />
-          <IconButton label="Sign out" icon={IoLogOutOutline} onClick={api.logout} />
+          <IconButton
+            label="Sign out"
+            icon={IoLogOutOutline}
+            onClick={() => navigate('/sign-out')}
+          />
         </div>
       </div>
     </header>
