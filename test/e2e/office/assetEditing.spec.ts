@@ -69,6 +69,33 @@ test('an empty project can be mapped at the browser’s position', async ({
   expect(getDistanceM(asset, SITE)).toBeLessThan(0.5);
 });
 
+test('adding the first asset asks where the site is', async ({ openProjectPage }) => {
+  const page = await openProjectPage('map');
+  await clickButton(page, 'Add asset');
+  await expect(page.getByLabel('Latitude and longitude')).toBeFocused();
+});
+
+test('notes keep their line breaks', async ({ openProjectPage, records }) => {
+  const [assetId] = await records.add('asset', [{ ...OAK, notes: 'Cavity\nLeaning' }]);
+  const page = await openProjectPage(`map/assets/${assetId}`);
+  expect(await page.getByText('Cavity').innerText()).toBe('Cavity\nLeaning');
+});
+
+test('the suggested label follows assets on later pages', async ({ openProjectPage, records }) => {
+  await records.add('asset', [OAK, { ...OAK, label: 'T-0002' }]);
+  const page = await openProjectPage('export');
+  await page.route('**/sync/pull*', async (route) => {
+    const url = route.request().url();
+    if (url.includes('since=')) await page.waitForURL('**/assets/new');
+    await route.continue({ url: url.replace(/limit=\d+/, 'limit=1') });
+  });
+
+  await page.getByRole('link', { name: 'Map' }).click();
+  await clickButton(page, 'Add asset');
+
+  await expect(page.getByLabel('Label')).toHaveValue('T-0003');
+});
+
 test('a new tree is stored with the next label, its species and metric sizes', async ({
   openProjectPage,
   records,

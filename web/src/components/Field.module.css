@@ -24,6 +24,11 @@
     color: var(--color-placeholder);
   }
 
+  &[readonly] {
+    border-color: var(--color-outline);
+    background: var(--color-page);
+  }
+
   &[aria-invalid='true'] {
     border-color: var(--color-danger);
     outline-color: var(--color-danger);

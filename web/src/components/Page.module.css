@@ -42,5 +42,9 @@
   display: flex;
   flex: 1 1 0;
   flex-direction: column;
-  min-height: 28rem;
+  min-height: 20rem;
+
+  @media (width < 37rem) {
+    min-height: 36rem;
+  }
 }

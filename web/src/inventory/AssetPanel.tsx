@@ -20,7 +20,7 @@ export function AssetPanel({ asset, children, ...panelProps }: AssetPanelProps) 
   const rows = [
     ...getAttributeRows(asset, unitSystem).map(({ label, text }) => ({ label, value: text })),
     { label: 'Position', value: formatPosition(asset) },
-    { label: 'Placed by', value: describePlacement(asset, unitSystem) },
+    { label: 'Placement', value: describePlacement(asset, unitSystem) },
   ];
 
   return (

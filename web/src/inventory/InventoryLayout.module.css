@@ -1,10 +1,10 @@
 .layout {
   display: grid;
   flex: 1 1 0;
-  grid-template: 'side map' minmax(0, 1fr) / min(50%, 36rem) minmax(0, 1fr);
+  grid-template: 'side map' minmax(0, 1fr) / clamp(22rem, 50%, 36rem) minmax(0, 1fr);
   min-height: 0;
 
-  @media (width < 48rem) {
+  @media (width < 37rem) {
     grid-template: 'map' minmax(0, 4fr) 'side' minmax(0, 5fr) / minmax(0, 1fr);
   }
 }

@@ -47,9 +47,14 @@ export function InventoryTables({
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
 
+  // Sorting newly loaded assets runs in a later task than drawing them on the map.
+  const listedAssets = useDeferredValue(assets);
   const assetColumns = useMemo(() => createAssetColumns(unitSystem), [unitSystem]);
   const areaColumns = useMemo(() => createAreaColumns(unitSystem), [unitSystem]);
-  const searchAssets = useMemo(() => createAssetSearch(assets, speciesList), [assets, speciesList]);
+  const searchAssets = useMemo(
+    () => createAssetSearch(listedAssets, speciesList),
+    [listedAssets, speciesList],
+  );
   const assetRows = useMemo(() => searchAssets({ query }), [searchAssets, query]);
   const areaRows = useMemo(
     () =>

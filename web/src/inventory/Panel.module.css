@@ -17,6 +17,13 @@
 .heading {
   flex: 1;
   min-width: 0;
+
+  h2 {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+  }
 }
 
 .body {
@@ -30,6 +37,11 @@
   padding: var(--container-padding) var(--space-xl);
   outline-offset: -2px;
   scroll-padding-bottom: 6rem;
+}
+
+/* Keeps the line breaks in notes. */
+.section {
+  white-space: pre-line;
 }
 
 .sectionHeader {

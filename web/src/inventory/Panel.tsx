@@ -35,7 +35,7 @@ export function Panel({ title, subtitle, icon, actions, notice, onBack, children
         <IconButton label="Back" icon={IoArrowBackOutline} onClick={onBack} />
         {icon}
         <div className={styles.heading}>
-          <h2>{title}</h2>
+          <h2 title={title}>{title}</h2>
           {subtitle && <small>{subtitle}</small>}
         </div>
         {actions}
@@ -56,7 +56,7 @@ interface PanelSectionProps {
 
 export function PanelSection({ title, action, children }: PanelSectionProps) {
   return (
-    <section aria-label={title}>
+    <section aria-label={title} className={styles.section}>
       <div className={styles.sectionHeader}>
         <h3>{title}</h3>
         {action}

@@ -7,7 +7,7 @@
 
 .viewer {
   height: 100dvh;
-  min-height: 32rem;
+  min-height: 22rem;
 }
 
 .header {

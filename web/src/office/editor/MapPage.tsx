@@ -6,7 +6,7 @@ import { Button, IconButton } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { InventoryLayout } from '../../inventory/InventoryLayout';
 import { InventoryTables } from '../../inventory/InventoryTables';
-import { FeaturePicker } from '../../map/FeaturePicker';
+import { FeaturePicker, type Selection } from '../../map/FeaturePicker';
 import { MapProvider } from '../../map/MapProvider';
 import { ProjectMap } from '../../map/ProjectMap';
 import { ProjectPage } from '../projects/ProjectPage';
@@ -28,6 +28,13 @@ export function MapPage() {
   const isEditing = id === NEW_RECORD_ID || mode === 'edit';
   const inventory = { assets: records.asset.items, areas: records.area.items };
   const isEmpty = records.isComplete && inventory.assets.length + inventory.areas.length === 0;
+  const isSiteUnknown = isEmpty && !hasLocatedSite;
+
+  async function startRecord(kind: Selection['kind']) {
+    await addRecord(kind);
+    // The map still shows the whole world, where a click would be thousands of kilometers off.
+    if (isSiteUnknown) setIsGoToOpen(true);
+  }
 
   const actions = (
     <>
@@ -36,17 +43,17 @@ export function MapPage() {
         label="Draw area"
         icon={IoShapesOutline}
         disabled={isEditing}
-        onClick={() => addRecord('area')}
+        onClick={() => startRecord('area')}
       />
       <Button
         label="Add asset"
         icon={IoAddOutline}
         disabled={isEditing}
-        onClick={() => addRecord('asset')}
+        onClick={() => startRecord('asset')}
       />
     </>
   );
-  const emptyBanner = isEmpty && !hasLocatedSite && (
+  const emptyBanner = isSiteUnknown && (
     <Notice tone="info" message="Nothing is mapped yet.">
       <Button variant="secondary" label="Find the site" onClick={() => setIsGoToOpen(true)} />
     </Notice>

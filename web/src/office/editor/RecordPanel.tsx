@@ -42,7 +42,9 @@ export function RecordPanel({ kind, id, isEditing }: Selection & { isEditing: bo
   }
 
   // A form stays open when someone else deletes its record, so that its input is not lost.
-  if (isEditing && (id === NEW_RECORD_ID || records[kind].byId.has(id))) {
+  // A new record waits for all pages, because its default label follows the existing ones.
+  const canOpenForm = id === NEW_RECORD_ID ? records.isComplete : records[kind].byId.has(id);
+  if (isEditing && canOpenForm) {
     return kind === 'asset' ? <AssetForm asset={asset} /> : <AreaForm area={area} />;
   }
   if (asset && !asset.deleted) {

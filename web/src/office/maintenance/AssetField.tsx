@@ -6,13 +6,13 @@ import { useRecords } from '../records/RecordsLayout';
 
 interface AssetFieldProps {
   ref: Ref<HTMLInputElement>;
-  /** Empty until an asset is chosen. */
-  assetId: string;
+  /** The asset's id, or empty until one is chosen. */
+  value: string;
   error?: string;
   onChange: (assetId: string) => void;
 }
 
-export function AssetField({ assetId, onChange, ...fieldProps }: AssetFieldProps) {
+export function AssetField({ ref, value: assetId, error, onChange }: AssetFieldProps) {
   const { items: assets, byId: assetsById } = useRecords().asset;
   const [query, setQuery] = useState('');
   // Natural order keeps "T-1" ahead of "T-10" among the few options that are shown.
@@ -29,7 +29,8 @@ export function AssetField({ assetId, onChange, ...fieldProps }: AssetFieldProps
 
   return (
     <ComboboxField<Asset>
-      {...fieldProps}
+      ref={ref}
+      error={error}
       label="Asset"
       placeholder="Search by label or species"
       text={selectedAsset ? getAssetName(selectedAsset) : query}

@@ -5,7 +5,7 @@ import {
   type MaintenanceFields,
 } from '@swardline/core';
 import { formatISO } from 'date-fns/formatISO';
-import { Controller, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { TextAreaField, TextField } from '../../components/Field';
 import { FormDialog } from '../../components/FormDialog';
 import { Columns } from '../../components/Layout';
@@ -42,6 +42,7 @@ export function MaintenanceDialog({ event, assetId, onClose }: MaintenanceDialog
     },
   });
   const { errors } = form.formState;
+  const { field: assetField } = useController({ control: form.control, name: 'assetId' });
   const usedActions = new Set(records.maintenance.items.map(({ action }) => action));
 
   async function saveEvent(fields: MaintenanceFields) {
@@ -59,20 +60,7 @@ export function MaintenanceDialog({ event, assetId, onClose }: MaintenanceDialog
       onClose={onClose}
     >
       {editor.isOutdated && <OutdatedNotice />}
-      {!assetId && (
-        <Controller
-          control={form.control}
-          name="assetId"
-          render={({ field }) => (
-            <AssetField
-              ref={field.ref}
-              assetId={field.value}
-              error={errors.assetId?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      )}
+      {!assetId && <AssetField {...assetField} error={errors.assetId?.message} />}
       <TextField
         label="Work done"
         placeholder="Crown raised, valve replaced…"

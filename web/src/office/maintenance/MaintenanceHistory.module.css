@@ -8,5 +8,4 @@
 .text {
   flex: 1;
   min-width: 0;
-  white-space: pre-line;
 }

@@ -28,6 +28,10 @@ test('a page without changes preserves the identity of the items', () => {
   expect(applyPage(loadedRecords, []).asset.items).toBe(loadedRecords.asset.items);
 });
 
+test('a later pull of several pages leaves the records complete', () => {
+  expect(applyPage(loadedRecords, [], { more: true }).isComplete).toBe(true);
+});
+
 test('a new epoch discards the records and the cursor', () => {
   expect(applyPage(loadedRecords, [], { epoch: 'second' })).toEqual(EMPTY_RECORDS);
 });

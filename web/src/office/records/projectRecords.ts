@@ -19,7 +19,7 @@ type RecordCollections = { [Kind in RecordKind]: RecordCollection<RecordByKind[K
 export interface ProjectRecords extends RecordCollections {
   cursor?: string;
   epoch?: string;
-  /** False while the server has more pages. */
+  /** False until the last page of the first pull has arrived. */
   isComplete: boolean;
   /** Server time minus browser time. */
   clockOffsetMs: number;
@@ -65,5 +65,11 @@ export function applyPullPage(
     return { ...EMPTY_RECORDS, clockOffsetMs };
   }
   const { cursor, epoch, more, changes } = page;
-  return { ...applyChanges(records, changes), cursor, epoch, isComplete: !more, clockOffsetMs };
+  return {
+    ...applyChanges(records, changes),
+    cursor,
+    epoch,
+    isComplete: records.isComplete || !more,
+    clockOffsetMs,
+  };
 }

@@ -3,6 +3,8 @@ import { api } from '../../data/api';
 import { applyPullPage, EMPTY_RECORDS, type ProjectRecords } from './projectRecords';
 
 const POLL_INTERVAL_MS = 5000;
+/** Smaller than the server's default, so that the first rows appear sooner. */
+const PAGE_CHANGE_COUNT = 2000;
 
 /** Each fetch continues from the cached cursor, and publishes every page as it arrives. */
 export function getRecordsQuery(projectId: string) {
@@ -10,12 +12,18 @@ export function getRecordsQuery(projectId: string) {
     queryKey: ['records', projectId],
     async queryFn({ client, queryKey, signal }) {
       let records = client.getQueryData<ProjectRecords>(queryKey) ?? EMPTY_RECORDS;
+      let hasMorePages;
       do {
-        const page = await api.pullChanges({ projectId, since: records.cursor });
+        const page = await api.pullChanges({
+          projectId,
+          since: records.cursor,
+          limit: PAGE_CHANGE_COUNT,
+        });
         signal.throwIfAborted();
         records = applyPullPage(records, page, Date.now());
         client.setQueryData(queryKey, records);
-      } while (!records.isComplete);
+        hasMorePages = page.more || !records.isComplete;
+      } while (hasMorePages);
       return records;
     },
     refetchInterval: POLL_INTERVAL_MS,
