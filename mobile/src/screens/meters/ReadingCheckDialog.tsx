@@ -38,12 +38,17 @@ export function ReadingCheckDialog({
 
   if (check.kind === 'unusual') {
     return (
-      <Dialog title={`Is ${valueText} right?`} message={check.message} onDismiss={onDismiss}>
-        <ButtonRow>
-          <Button variant="secondary" label="Save anyway" onPress={onSaveAnyway} />
-          <Button label="Change it" onPress={onDismiss} />
-        </ButtonRow>
-      </Dialog>
+      <Dialog
+        title={`Is ${valueText} right?`}
+        message={check.message}
+        onDismiss={onDismiss}
+        footer={
+          <ButtonRow>
+            <Button variant="secondary" label="Save anyway" onPress={onSaveAnyway} />
+            <Button label="Change it" onPress={onDismiss} />
+          </ButtonRow>
+        }
+      />
     );
   }
 
@@ -55,6 +60,7 @@ export function ReadingCheckDialog({
       title="Meter rollover or replacement?"
       message={`${valueText} is lower than the previous reading, ${previousText}.`}
       onDismiss={onDismiss}
+      footer={<Button label="Change this reading" onPress={onDismiss} />}
     >
       <Button
         variant="secondary"
@@ -68,7 +74,6 @@ export function ReadingCheckDialog({
         label="Correct the previous reading"
         onPress={() => onCorrectPrevious(previous.id)}
       />
-      <Button label="Change this reading" onPress={onDismiss} />
     </Dialog>
   );
 }

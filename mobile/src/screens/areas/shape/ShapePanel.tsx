@@ -38,5 +38,5 @@ export function ShapePanel({ shape, children }: { shape: ShapeEditing; children:
 
 const styles = StyleSheet.create({
   // With large text the controls would otherwise cover the map on which vertices are edited.
-  panel: { maxHeight: '55%' },
+  panel: { maxHeight: '62%' },
 });
