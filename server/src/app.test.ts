@@ -93,6 +93,19 @@ test.each([
   expect((await server.app.inject(options)).json()).toEqual({ code, message: expect.any(String) });
 });
 
+test.each(['application/json', 'application/x-www-form-urlencoded'])(
+  'a request without a body may declare the type %s',
+  async (contentType) => {
+    const { manager, project } = await createTestFirm(server);
+    const response = await injectRequest(server, manager, {
+      method: 'POST',
+      url: `/projects/${project.id}/share-links`,
+      headers: { 'content-type': contentType },
+    });
+    expect(response.statusCode).toBe(200);
+  },
+);
+
 test('an unexpected error is not described to the client', async () => {
   const { manager, project } = await createTestFirm(server);
   const { id } = await manager.api.uploadDocument(

@@ -10,8 +10,10 @@ import { passwordRoutes } from './accounts/passwordRoutes';
 import { userRoutes } from './accounts/userRoutes';
 import type { AppContext, RoutePlugin } from './context';
 import { exportRoutes } from './exports/exportRoutes';
+import { COMPRESSION_OPTIONS } from './http/compression';
 import { handleError } from './http/handleError';
 import { createNotFoundError } from './http/HttpError';
+import { ignoreEmptyBodyType } from './http/ignoreEmptyBodyType';
 import { createLoggerOptions, type LogOptions } from './http/logger';
 import { OPENAPI_OPTIONS } from './http/openapi';
 import { addPrivacyHeaders, createHelmetOptions } from './http/securityHeaders';
@@ -36,8 +38,6 @@ export interface AppOptions extends AppContext {
 
 /** Frees the socket and the partial upload of a phone that has lost its signal. */
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
-/** On records, level 3 takes about half the time of the default level, for 12% more bytes. */
-const GZIP_OPTIONS = { level: 3 };
 
 const PUBLIC_ROUTES = [systemRoutes, authRoutes, passwordRoutes, sharedPageRoutes];
 const AUTHENTICATED_ROUTES = [
@@ -87,13 +87,10 @@ export function buildApp({
     throw createNotFoundError('address');
   });
   app.addHook('onRequest', addPrivacyHeaders);
+  app.addHook('onRequest', ignoreEmptyBodyType);
 
   app.register(helmet, createHelmetOptions(context.publicUrl));
-  app.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: GZIP_OPTIONS,
-    globalDecompression: false,
-  });
+  app.register(compress, COMPRESSION_OPTIONS);
   app.register(multipart);
   app.register(swagger, OPENAPI_OPTIONS);
 

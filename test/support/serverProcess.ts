@@ -2,14 +2,17 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { execa } from 'execa';
 import type { TestStorage } from './testStorage';
 
 const REPOSITORY_ROOT = resolve(import.meta.dirname, '../..');
 const PINO_ERROR_PREFIX = '{"level":50';
 
+type ServerStorage = Pick<TestStorage, 'databaseUrl' | 'mediaDirectory'>;
+
 /** Runs the production entry point in a child process. Several can share one `storage`. */
 export async function startServerProcess(
-  storage: Pick<TestStorage, 'databaseUrl' | 'mediaDirectory'>,
+  storage: ServerStorage,
   settings: Record<string, string> = {},
   nodeArguments = ['--import', 'tsx', 'server/src/main.ts'],
 ) {
@@ -53,4 +56,10 @@ export async function startServerProcess(
   }
 
   return { url, pid: child.pid, stop };
+}
+
+/** Builds the server's bundle and runs it as `npm start` does, without a TypeScript loader. */
+export async function startBuiltServer(storage: ServerStorage) {
+  await execa('npm', ['run', 'build', '--workspace', 'server'], { cwd: REPOSITORY_ROOT });
+  return startServerProcess(storage, {}, ['server/dist/main.js']);
 }

@@ -20,6 +20,8 @@ const FILE_FORMATS = {
 const UNSAFE_FILE_NAME_CHARACTERS = /[\p{Cc}\\/:*?"<>|]/gu;
 
 export const exportRoutes: RoutePlugin = async (app, { db, clock }) => {
+  let lastExport: Promise<unknown> = Promise.resolve();
+
   app.get(
     '/projects/:id/export',
     {
@@ -33,7 +35,12 @@ export const exportRoutes: RoutePlugin = async (app, { db, clock }) => {
     async ({ user, params, query }, reply) => {
       const project = await authorizeProject(db, user, params.id, canExportProject);
       const { extension, mimeType, createFile } = FILE_FORMATS[query.format];
-      const file = await createFile(await readProjectData(db, project), clock.now());
+      // An export holds its project in memory, so exports run one at a time.
+      const pendingFile = lastExport.then(async () =>
+        createFile(await readProjectData(db, project), clock.now()),
+      );
+      lastExport = Promise.allSettled([pendingFile]);
+      const file = await pendingFile;
       const fileName = `${project.name.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')}.${extension}`;
       await reply
         .type(mimeType)

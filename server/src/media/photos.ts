@@ -74,7 +74,7 @@ function savePhotoRecord(db: Database, user: User, photo: Photo, now: Date): Pro
       const { deleted, updatedAt } = stored.record;
       version = { ...stored, record: { ...photo, deleted, updatedAt } };
     }
-    await saveVersions(transaction, user.firmId, [version], now);
+    await saveVersions(transaction, user.firmId, [version], stored ? [photo.id] : [], now);
   });
 }
 

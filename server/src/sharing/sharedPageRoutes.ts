@@ -8,9 +8,11 @@ import { z } from 'zod';
 import type { RoutePlugin } from '../context';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/HttpError';
-import { DEFAULT_PAGE_CHANGE_COUNT, readChangePage } from '../sync/changePages';
+import { readChangePage } from '../sync/changePages';
 import { formatCursor, parseCursor } from '../sync/cursor';
 import { convertToSharedAsset, sharedAreaSchema, sharedAssetSchema } from './sharedRecords';
+
+const PAGE_RECORD_COUNT = 2_000;
 
 const tokenParamsSchema = z.object({ token: z.string().refine(isStorableText) });
 
@@ -46,7 +48,7 @@ export const sharedPageRoutes: RoutePlugin = async (app, { db }) => {
       const page = await readChangePage(db, {
         projectIds: [id],
         afterTimeUs: parseCursor(query.after),
-        limit: DEFAULT_PAGE_CHANGE_COUNT,
+        limit: PAGE_RECORD_COUNT,
         liveKinds: ['asset', 'area'],
       });
       const changes: TaggedRecord[] = JSON.parse(page.changesJson);

@@ -2,7 +2,6 @@ import type { RecordKind } from '@swardline/core';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 
-export const DEFAULT_PAGE_CHANGE_COUNT = 2_000;
 /** The byte budget follows the count, so a client that halves `limit` also halves large pages. */
 const PAGE_BYTES_PER_CHANGE = 1024;
 const MIN_PAGE_BYTES = 64 * 1024;
@@ -28,22 +27,35 @@ interface ChangePage {
   more: boolean;
 }
 
-/** Selects one row more than `limit`, which shows whether another page follows. */
+/**
+ * Selects one row more than `limit`, which shows whether another page follows. With one query for
+ * each project, PostgreSQL merges their index scans instead of sorting all their records.
+ */
 function selectCandidates(db: Database, { projectIds, afterTimeUs, limit, liveKinds }: PageQuery) {
-  const query = db
+  // With a constant limit and the stale statistics that follow a large import, the planner sorts
+  // the whole project for every page. The subquery makes it read the index in order instead.
+  const rowLimit = sql<number>`(select ${limit + 1}::integer)`;
+  let query = db
     .selectFrom('records')
     .select(['kind', 'recordJson', 'syncTimeUs'])
-    .where((builder) => builder.or(projectIds.map((id) => builder('projectId', '=', id))))
     .where(sql<boolean>`sync_time_us > ${afterTimeUs}`)
     .orderBy('syncTimeUs')
-    // With a constant limit and the stale statistics that follow a large import, the planner sorts
-    // the whole project for every page. The subquery makes it read the index in order instead.
-    .limit(sql<number>`(select ${limit + 1}::integer)`);
-  return liveKinds ? query.where('kind', 'in', liveKinds).where('deleted', '=', false) : query;
+    .limit(rowLimit);
+  if (liveKinds) {
+    query = query.where('kind', 'in', liveKinds).where('deleted', '=', false);
+  }
+  return projectIds
+    .map((id) => db.selectFrom(query.where('projectId', '=', id).as('project')).selectAll())
+    .reduce((union, projectQuery) => union.unionAll(projectQuery))
+    .orderBy('syncTimeUs')
+    .limit(rowLimit);
 }
 
 /** Reads the records written after `afterTimeUs`. The record that crosses the byte budget is kept. */
 export async function readChangePage(db: Database, query: PageQuery): Promise<ChangePage> {
+  if (query.projectIds.length === 0) {
+    return { changesJson: '[]', lastTimeUs: query.afterTimeUs, more: false };
+  }
   const maxBytes = Math.max(MIN_PAGE_BYTES, query.limit * PAGE_BYTES_PER_CHANGE);
   const measured = db
     .selectFrom(selectCandidates(db, query).as('candidates'))

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { AppContext } from '../context';
 import type { Database } from '../db/database';
 import { authorizeProject, listVisibleProjectIds } from '../projects/authorization';
-import { DEFAULT_PAGE_CHANGE_COUNT, readChangePage } from './changePages';
+import { readChangePage } from './changePages';
 import { formatCursor, parseCursor } from './cursor';
 
 async function countChanges(db: Database, projectIds: string[], afterTimeUs: number) {
@@ -32,7 +32,7 @@ export async function pullChanges(
 
   // A cursor ahead of the firm's clock would skip the next writes.
   const afterTimeUs = Math.min(parseCursor(query.since), Number(syncTimeUs));
-  const limit = Math.min(query.limit ?? DEFAULT_PAGE_CHANGE_COUNT, LIMITS.pullChangeCount);
+  const limit = Math.min(query.limit ?? Infinity, LIMITS.pullChangeCount);
   const [page, total] = await Promise.all([
     readChangePage(db, { projectIds, afterTimeUs, limit }),
     query.includeTotal ? countChanges(db, projectIds, afterTimeUs) : undefined,

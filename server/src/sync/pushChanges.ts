@@ -41,7 +41,8 @@ export function pushChanges(
     const deviceId = envelope.deviceId ?? null;
     const plan = planPush(changes, { user, projectIds, deviceId, serverTime, versions, pastEdits });
 
-    await saveVersions(transaction, user.firmId, [...plan.versions.values()], now);
+    const replacedIds = [...plan.versions.keys()].filter((id) => versions.has(id));
+    await saveVersions(transaction, user.firmId, [...plan.versions.values()], replacedIds, now);
     await savePastEdits(transaction, [...plan.pastEdits.values()]);
     await saveConflicts(transaction, plan.conflicts, now);
     return { results: plan.results, serverTime };

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { speciesListSchema } from '../schemas/species';
 import {
   pullResponseSchema,
@@ -8,6 +9,9 @@ import {
   type SyncLogEntry,
 } from '../schemas/sync';
 import { expectJson, type SendRequest } from '../transport';
+
+/** Validates a page several times faster. Where eval is forbidden, zod uses its normal parser. */
+const compiledPullResponseSchema = z.lazy(() => z.compile(pullResponseSchema));
 
 export function createSyncEndpoints(send: SendRequest) {
   function getSyncLogPage(projectId: string, after?: string) {
@@ -29,7 +33,12 @@ export function createSyncEndpoints(send: SendRequest) {
     },
 
     pullChanges: (query: PullQuery = {}) =>
-      send({ method: 'GET', path: '/sync/pull', query, parse: expectJson(pullResponseSchema) }),
+      send({
+        method: 'GET',
+        path: '/sync/pull',
+        query,
+        parse: expectJson(compiledPullResponseSchema),
+      }),
 
     /** Returns the whole log, newest first. */
     async listSyncLog(projectId: string): Promise<SyncLogEntry[]> {
