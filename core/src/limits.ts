@@ -9,6 +9,7 @@ export const LIMITS = {
   areaVertexCount: 5_000,
   budgetMonthCount: 600,
   pushChangeCount: 1_000,
+  replacedEditCount: 10,
   pullChangeCount: 5_000,
   jsonBodyBytes: 16 * 1024 * 1024,
   photoBytes: 25 * 1024 * 1024,

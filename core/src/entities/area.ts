@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { latLngSchema, recordFields, shortTextSchema } from './fields';
+import { createListSchema, latLngSchema, recordFields, shortTextSchema } from './fields';
 
 export const LANDSCAPE_TYPES = ['turf', 'shrub', 'native', 'hardscape', 'other'] as const;
 export type LandscapeType = (typeof LANDSCAPE_TYPES)[number];
@@ -19,7 +19,7 @@ export const areaSchema = z.object({
   landscapeType: z.enum(LANDSCAPE_TYPES),
   colorHex: z.string().regex(/^#[0-9a-fA-F]{6}$/, 'Use a colour in #RRGGBB form'),
   method: z.enum(['tap', 'walk']),
-  vertices: z.array(latLngSchema).min(3).max(LIMITS.areaVertexCount),
+  vertices: createListSchema(latLngSchema, LIMITS.areaVertexCount, 3),
   areaM2: z.number().nonnegative(),
   perimeterM: z.number().nonnegative(),
   /** Mean GPS accuracy of the vertices, where a tapped vertex counts as 0. Null when none was walked. */

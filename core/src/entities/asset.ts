@@ -8,6 +8,7 @@ import {
 import { ASSET_TYPES, type AssetType } from './assetType';
 import {
   calendarDateSchema,
+  createListSchema,
   isStorableText,
   latLngSchema,
   notesSchema,
@@ -45,7 +46,7 @@ export function createAttributeValueSchema(definition: AttributeDefinition): z.Z
     case 'date':
       return calendarDateSchema;
     case 'stems':
-      return z.array(z.number().positive()).max(LIMITS.stemCount);
+      return createListSchema(z.number().positive(), LIMITS.stemCount);
     case 'integer':
       return z.int().min(0).max(definition.max);
     case 'length':
@@ -57,6 +58,15 @@ export function createAttributeValueSchema(definition: AttributeDefinition): z.Z
 
 /** Unknown keys pass through, so an older app that edits an asset preserves newer attributes. */
 const unknownAttributeSchema = z.union([shortTextSchema, z.number(), z.boolean(), z.null()]);
+
+/** Bounds the work on an oversized object, and leaves it one attribute past the limit. */
+function truncateAttributes(input: unknown): unknown {
+  const keys = input && typeof input === 'object' ? Object.keys(input) : [];
+  if (keys.length <= LIMITS.attributeCount) {
+    return input;
+  }
+  return Object.fromEntries(keys.slice(0, LIMITS.attributeCount + 1).map((key) => [key, null]));
+}
 
 function hasValidKeys(attributes: object): boolean {
   const keys = Object.keys(attributes);
@@ -71,11 +81,12 @@ function createAttributesSchema(type: AssetType): z.ZodType<AssetAttributes> {
     (definition) =>
       [definition.key, createAttributeValueSchema(definition).nullable().default(null)] as const,
   );
-  return z
+  const message = `Use at most ${LIMITS.attributeCount} attributes, with plain text names`;
+  const schema = z
     .object(Object.fromEntries(entries))
     .catchall(unknownAttributeSchema)
-    .refine(hasValidKeys, `Use at most ${LIMITS.attributeCount} attributes, with plain text names`)
-    .prefault({});
+    .refine(hasValidKeys, message);
+  return z.preprocess(truncateAttributes, schema).prefault({});
 }
 
 function createAssetSchema(type: AssetType) {

@@ -5,6 +5,9 @@ import { LIMITS } from '../limits';
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/u;
 const UTC_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000Z'.length;
 
+export const INVALID_TIMESTAMP_MESSAGE =
+  'Use an ISO 8601 time with a zone, such as 2026-06-01T16:00:00Z';
+
 export function isStorableText(text: string): boolean {
   return !UNSTORABLE_CHARACTER.test(text);
 }
@@ -24,11 +27,11 @@ function addTextChecks(schema: z.ZodString, maxLength: number) {
     .refine(isStorableText, 'This text has a hidden character that cannot be saved. Retype it.');
 }
 
-export const idSchema = z.guid().toLowerCase();
+export const idSchema = z.guid('Use a UUID').toLowerCase();
 
 /** An ISO 8601 instant, normalized to UTC milliseconds so that string order equals time order. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true, abort: true })
+  .datetime({ offset: true, abort: true, error: INVALID_TIMESTAMP_MESSAGE })
   .refine(hasSupportedYear, { error: 'Check the year', abort: true })
   .overwrite(normalizeTimestamp);
 
@@ -41,6 +44,18 @@ export const calendarDateSchema = z.iso
 export const shortTextSchema = addTextChecks(z.string().trim(), LIMITS.nameLength);
 
 export const notesSchema = addTextChecks(z.string(), LIMITS.notesLength);
+
+/** Truncates an oversized array first, because zod checks every item before the length. */
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+  maxCount: number,
+  minCount = 0,
+) {
+  return z.preprocess(
+    (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, maxCount + 1) : list),
+    z.array(itemSchema).min(minCount).max(maxCount),
+  );
+}
 
 export const latLngSchema = z.object({
   lat: z.number().min(-90).max(90),

@@ -14,3 +14,4 @@ export * from './record';
 export * from './shareLink';
 export * from './species';
 export * from './user';
+export * from './validateRecord';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, recordFields, shortTextSchema } from './fields';
+import { createListSchema, idSchema, recordFields, shortTextSchema } from './fields';
 
 export const METER_UNITS = ['gallons', 'cubic_feet', 'hcf', 'm3'] as const;
 export type MeterUnit = (typeof METER_UNITS)[number];
@@ -27,9 +27,7 @@ export const meterSchema = z.object({
   unit: z.enum(METER_UNITS),
   multiplier: z.number().positive().max(MAX_METER_MULTIPLIER),
   budgetPeriod: z.literal('monthly').default('monthly'),
-  budgets: z
-    .array(budgetSchema)
-    .max(LIMITS.budgetMonthCount)
+  budgets: createListSchema(budgetSchema, LIMITS.budgetMonthCount)
     .refine(hasUniqueMonths, 'A month can have only one budget')
     .default([]),
 });

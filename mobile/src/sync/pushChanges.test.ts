@@ -59,6 +59,24 @@ test('an edit made while its record is in flight is sent too', async ({ phone, s
   expect(server.records.logEntries).toEqual([]);
 });
 
+test('a failed push that arrives after the next edit is not logged', async ({ phone, server }) => {
+  let deliverFailedPush;
+  server.setInterceptor(async (_request, forwardRequest) => {
+    deliverFailedPush ??= forwardRequest;
+    return null;
+  }, PUSH_ROUTE);
+  const tree = await phone.createTree();
+  await phone.syncNow();
+  await phone.editTree(tree, { notes: 'next edit' });
+  server.setInterceptor(FAULTS.none);
+  await phone.syncNow();
+
+  await deliverFailedPush();
+
+  expect(server.records.versions.get(tree.id).record.notes).toBe('next edit');
+  expect(server.records.logEntries).toEqual([]);
+});
+
 test('a batch is bounded in bytes', async ({ phone, server }) => {
   for (let index = 0; index < 4; index++) await phone.createRecord('area', createAreaInput(4000));
   await phone.syncNow();

@@ -11,8 +11,9 @@ import { getSendableEntries } from './unsentWork';
 const MAX_BATCH_LENGTH = 512_000;
 
 function createChange({ kind, record, edit }: RecordEntry): PushChange {
+  const { baseUpdatedAt, editId, replacedEditIds } = edit ?? {};
   // Destructuring loses the correlation between `kind` and `record`.
-  return { kind, record, baseUpdatedAt: edit?.baseUpdatedAt, editId: edit?.editId } as PushChange;
+  return { kind, record, baseUpdatedAt, editId, replacedEditIds } as PushChange;
 }
 
 async function storeResults(project: ProjectStore, batch: RecordEntry[], results: PushResult[]) {

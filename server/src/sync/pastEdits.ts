@@ -20,8 +20,13 @@ export async function loadPastEdits(
   return new Map(rows.map((edit) => [getEditKey(edit.recordId, edit.editId), edit]));
 }
 
+/** A replaced edit that had already arrived keeps its first outcome. */
 export async function savePastEdits(db: Database, edits: PastEdit[]): Promise<void> {
   if (edits.length > 0) {
-    await db.insertInto('pastEdits').values(edits).execute();
+    await db
+      .insertInto('pastEdits')
+      .values(edits)
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
   }
 }

@@ -35,6 +35,16 @@ test('pages through one batch in push order', async ({ project, worker }) => {
   expect(pages.map(getIds)).toEqual([ids.slice(0, 2), ids.slice(2)]);
 });
 
+test('pages through several projects in push order', async ({ project, manager }) => {
+  const otherProject = await manager.api.createProject(TEST_PROJECT);
+  const trees = [project, otherProject, otherProject, project].map((target) =>
+    createTreeChange(target),
+  );
+  await pushAs(manager, ...trees);
+  const pages = await pullPages(manager, { limit: 1 });
+  expect(pages.flatMap(getIds)).toEqual(getIds({ changes: trees }));
+});
+
 test('ends a page early when its records are large', async ({ project, worker }) => {
   const areas = Array.from({ length: 3 }, () =>
     createChange(project, 'area', createAreaInput(5000)),
@@ -76,6 +86,15 @@ test('a `since` in the future yields a cursor that skips nothing', async ({ proj
   await pushTrees(worker, project, 1);
   expect(await pullRecords(worker, { since: cursor })).toHaveLength(1);
 });
+
+test.for(['', '2020-06-01T00:00:00+02:00'])(
+  'accepts the unescaped query since=%s',
+  async (since, { server, project, worker }) => {
+    const expectedIds = await pushTrees(worker, project, 1);
+    const response = await injectRequest(server, worker, { url: `/sync/pull?since=${since}` });
+    expect(getIds(response.json())).toEqual(expectedIds);
+  },
+);
 
 test('refuses a `since` that is not a time', async ({ worker }) => {
   await expect(worker.api.pullChanges({ since: 'yesterday' })).rejects.toThrow(
@@ -132,14 +151,17 @@ test('one cursor misses no row while writers race in two projects', async ({
   expect(pulledIds.toSorted()).toEqual(pushedIds.toSorted());
 });
 
-test('compresses a page', async ({ server, project, worker }) => {
-  await pushTrees(worker, project, 10);
-  const response = await injectRequest(server, worker, {
-    url: '/sync/pull',
-    headers: { 'accept-encoding': 'gzip' },
-  });
-  expect(response.headers['content-encoding']).toBe('gzip');
-});
+test.for(['br', 'gzip'])(
+  'compresses a page with %s',
+  async (encoding, { server, project, worker }) => {
+    await pushTrees(worker, project, 10);
+    const response = await injectRequest(server, worker, {
+      url: '/sync/pull',
+      headers: { 'accept-encoding': encoding },
+    });
+    expect(response.headers['content-encoding']).toBe(encoding);
+  },
+);
 
 test('the restore statement changes the epoch', async ({ server, worker }) => {
   const { epoch } = await worker.api.pullChanges();

@@ -152,3 +152,25 @@ test('lists a log of several pages, newest first', async ({ project, manager, wo
 
   expect(entries.map(({ loser }) => loser.name)).toEqual(names.toReversed());
 });
+
+test('does not log an edit that arrives after its replacement', async ({ firm, worker }) => {
+  const { older, newer } = await createRacingEdits(firm);
+  await pushAs(worker, { ...newer, replacedEditIds: [older.editId] });
+  await pushAs(worker, older);
+  expect(await listLoserLabels(firm)).toEqual([]);
+});
+
+test('accepts the replacement of an edit that has already lost', async ({
+  firm,
+  manager,
+  worker,
+}) => {
+  const { older, newer } = await createRacingEdits(firm);
+  await pushAs(manager, newer);
+  await pushAs(worker, older);
+  const replacement = createEdit(older, { updatedAt: createStamp(3) });
+
+  const results = await pushAs(worker, { ...replacement, replacedEditIds: [older.editId] });
+
+  expect(results).toMatchObject([{ status: 'accepted' }]);
+});

@@ -4,11 +4,11 @@ import { clampStamp, decideChange, type StoredVersion } from './decideChange';
 import { findAccessRejection, findEditRejection, type PushAccess } from './findRejection';
 import type { ValidChange } from './validateChange';
 
-/** An edit that was answered and is not the stored version. Keeping it makes a repeat harmless. */
+/** A settled edit that is not the stored version. Keeping it makes a repeat harmless. */
 export interface PastEdit {
   recordId: string;
   editId: string;
-  /** The stamp that the edit was accepted with, or null if it lost. */
+  /** The stamp that the edit was accepted with, or null if it lost or was replaced. */
   updatedAt: string | null;
 }
 
@@ -129,6 +129,9 @@ export function planPush(changes: (ValidChange | PushRejection)[], context: Push
 
   function applyNewEdit(pushed: ValidChange, stored: StoredVersion | undefined): PushResult {
     const change = restrictPhotoChange(pushed, stored);
+    for (const editId of change.replacedEditIds) {
+      addPastEdit(change.record.id, editId, null);
+    }
     return stored ? applyUpdate(change, stored) : applyCreate(change);
   }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { RECORD_SCHEMAS, type TaggedRecord } from '../../entities';
+import { validateRecord, type TaggedRecord } from '../../entities';
 import { measureArea, SHAPE_ERROR_MESSAGES } from '../../geo';
 import { pushChangeSchema, type PushRejection } from '../schemas/sync';
 
@@ -12,6 +12,7 @@ export type ValidChange = TaggedRecord & {
   baseUpdatedAt: string | null;
   /** The client's editId, or one derived from the record's stamp and content. */
   editId: string;
+  replacedEditIds: string[];
 };
 
 export function createRejection(
@@ -42,17 +43,19 @@ export function validateChange(
   if (!envelope.success) {
     return reject(formatValidationError(envelope.error));
   }
-  const { kind, baseUpdatedAt, editId } = envelope.data;
-  const record = RECORD_SCHEMAS[kind].safeParse(envelope.data.record);
-  if (!record.success) {
-    return reject(formatValidationError(record.error));
+  const { kind, baseUpdatedAt, editId, replacedEditIds } = envelope.data;
+  const validation = validateRecord(kind, envelope.data.record);
+  if (!validation.ok) {
+    return reject(validation.message);
   }
+  const { record } = validation;
   // The compiler cannot correlate `kind` with the schema that it selected.
   const change = {
     kind,
-    record: record.data,
+    record,
     baseUpdatedAt,
-    editId: editId ?? hashContent(JSON.stringify(record.data)),
+    editId: editId ?? hashContent(JSON.stringify(record)),
+    replacedEditIds,
   } as ValidChange;
 
   if (change.kind === 'area') {

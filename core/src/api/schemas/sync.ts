@@ -2,7 +2,9 @@ import { z } from 'zod';
 import {
   areaSchema,
   assetSchema,
+  createListSchema,
   idSchema,
+  INVALID_TIMESTAMP_MESSAGE,
   maintenanceEventSchema,
   meterSchema,
   photoSchema,
@@ -16,14 +18,22 @@ import {
 } from '../../entities';
 import { LIMITS } from '../../limits';
 
+const editIdSchema = shortTextSchema.min(1);
+
 /** One element of `changes`. Its `record` is validated against the schema for `kind`. */
 export const pushChangeSchema = z.object({
   kind: z.enum(RECORD_KINDS),
   record: z.unknown(),
   baseUpdatedAt: timestampSchema.nullable().default(null),
-  editId: shortTextSchema.min(1).nullish(),
+  editId: editIdSchema.nullish(),
+  /** The caller's unanswered edits that this one includes. One that arrives late is ignored. */
+  replacedEditIds: createListSchema(editIdSchema, LIMITS.replacedEditCount).default([]),
 });
-export type PushChange = TaggedRecord & { baseUpdatedAt: string | null; editId?: string };
+export type PushChange = TaggedRecord & {
+  baseUpdatedAt: string | null;
+  editId?: string;
+  replacedEditIds?: string[];
+};
 
 /** The envelope leaves `changes` unvalidated, so that an invalid change fails alone. */
 export const pushEnvelopeSchema = z.object({
@@ -79,11 +89,18 @@ export const cursorSchema = z.union(
     z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
     z.iso.date(),
   ],
-  'Use an ISO 8601 time with a zone, such as 2026-06-01T16:00:00Z',
+  INVALID_TIMESTAMP_MESSAGE,
 );
 
+/** A query string decodes the unescaped "+" of a zone offset as a space. */
+const sinceSchema = z
+  .string()
+  .transform((since) => since.replace(/ (?=\d\d:\d\d$)/, '+') || undefined)
+  .pipe(cursorSchema.optional())
+  .describe('The `cursor` of the previous pull, or an ISO 8601 time');
+
 export const pullQuerySchema = z.object({
-  since: cursorSchema.optional(),
+  since: sinceSchema.optional(),
   projectId: idSchema.optional(),
   /** Maximum change count. The page's byte budget is proportional to it. */
   limit: z.coerce.number().int().positive().optional(),

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { emailSchema, idSchema, ROLES, shortTextSchema, userSchema } from '../../entities';
+import {
+  createListSchema,
+  emailSchema,
+  idSchema,
+  ROLES,
+  shortTextSchema,
+  userSchema,
+} from '../../entities';
 import { LIMITS } from '../../limits';
 
 export const firmUserSchema = userSchema.extend({
@@ -14,7 +21,7 @@ export const inviteRequestSchema = z.object({
   email: emailSchema,
   displayName: shortTextSchema.min(1, 'Enter a name'),
   role: z.enum(ROLES),
-  projectIds: z.array(idSchema).max(LIMITS.inviteProjectCount).default([]),
+  projectIds: createListSchema(idSchema, LIMITS.inviteProjectCount).default([]),
 });
 export type InviteRequest = z.infer<typeof inviteRequestSchema>;
 

@@ -1,14 +1,14 @@
 import {
   createEditStamp,
-  formatValidationError,
-  RECORD_SCHEMAS,
+  LIMITS,
+  validateRecord,
   type RecordByKind,
   type RecordKind,
 } from '@swardline/core';
 import type { ProjectStore } from '../ProjectStore';
 import { UserFacingError } from '../UserFacingError';
 import { getBaseUpdatedAt, hasSameContent } from './entryTransitions';
-import type { RecordEntry } from './recordEntry';
+import type { PendingEdit, RecordEntry } from './recordEntry';
 
 /** A record less the fields that the store sets. */
 export type RecordInput<Kind extends RecordKind> = { id: string } & Omit<
@@ -22,6 +22,10 @@ function getNextSequenceNumber(project: ProjectStore): number {
     .reduce((next, { edit }) => Math.max(next, (edit?.sequenceNumber ?? 0) + 1), 1);
 }
 
+function listReplacedEditIds({ editId, replacedEditIds = [] }: PendingEdit<RecordKind>): string[] {
+  return [...replacedEditIds, editId].slice(-LIMITS.replacedEditCount);
+}
+
 async function writeEdit<Kind extends RecordKind>(
   project: ProjectStore,
   kind: Kind,
@@ -32,17 +36,19 @@ async function writeEdit<Kind extends RecordKind>(
   await project.updateEntries(kind, (): RecordEntry<Kind>[] => {
     const current = project.getEntry(kind, fields.id);
     const editedVersion = current?.record ?? openedVersion;
-    const { data: record, error } = RECORD_SCHEMAS[kind].safeParse({
+    const validation = validateRecord(kind, {
       ...fields,
       projectId,
       updatedAt: createEditStamp(userStore.getNowMs(), editedVersion?.updatedAt ?? null),
       createdBy: editedVersion?.createdBy ?? userStore.userId,
     });
-    if (error) throw new UserFacingError(`Could not save. ${formatValidationError(error)}`);
+    if (!validation.ok) throw new UserFacingError(`Could not save. ${validation.message}`);
+    const { record } = validation;
     if (current && !current.failureReason && hasSameContent(record, current.record)) return [];
 
     const edit = {
       editId: userStore.ports.ids.createUuid(),
+      replacedEditIds: current?.edit && listReplacedEditIds(current.edit),
       baseUpdatedAt: getBaseUpdatedAt(current, openedVersion),
       sequenceNumber: current?.edit?.sequenceNumber ?? getNextSequenceNumber(project),
       serverRecord: current?.edit ? current.edit.serverRecord : (current?.record ?? null),

@@ -2,6 +2,8 @@ import type { RecordByKind, RecordKind } from '@swardline/core';
 
 export interface PendingEdit<Kind extends RecordKind> {
   editId: string;
+  /** The latest unsettled edits that this one replaced. Their pushes may still be in transit. */
+  replacedEditIds?: string[];
   baseUpdatedAt: string | null;
   /** Orders the queue. A later edit of the same record keeps it. */
   sequenceNumber: number;
