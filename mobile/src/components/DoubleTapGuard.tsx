@@ -21,7 +21,8 @@ export function DoubleTapGuard({ style, ...viewProps }: ViewProps) {
     }, []),
   );
 
-  return <View {...viewProps} style={[style, isBlocked && styles.blocked]} />;
+  // A collapsable view would reparent its native children whenever `pointerEvents` changes.
+  return <View {...viewProps} collapsable={false} style={[style, isBlocked && styles.blocked]} />;
 }
 
 const styles = StyleSheet.create({
