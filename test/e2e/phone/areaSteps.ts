@@ -3,7 +3,7 @@ import { pushRecords } from '../../../dev/seed/pushRecords';
 import { parsePositions } from '../../support/simulateWalk';
 import type { TestFirm } from '../../support/testFirm';
 import { tapMapAt } from '../support/map';
-import { getText, tapButton } from '../support/phone';
+import { getRadio, getText, tapButton } from '../support/phone';
 
 /** Every `pointsText` lists offsets in meters from the simulator's initial position. */
 export async function tapPoints(page: Page, pointsText: string) {
@@ -12,10 +12,6 @@ export async function tapPoints(page: Page, pointsText: string) {
 
 export async function walkThrough(page: Page, pointsText: string) {
   await page.evaluate((route) => window.simulator.walkRoute(route), parsePositions(pointsText));
-}
-
-export function getRadio(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true });
 }
 
 export async function startWalkMode(page: Page) {

@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { tapMapMarker } from '../support/map';
 import {
   getButton,
+  getRadio,
   getText,
   getTextbox,
   restartApp,
@@ -14,7 +15,6 @@ import {
   closeAndSaveShape,
   expectSyncedArea,
   expectVertexCount,
-  getRadio,
   pullAreas,
   tapPoints,
 } from './areaSteps';

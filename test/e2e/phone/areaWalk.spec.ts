@@ -4,6 +4,7 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
+  getRadio,
   getText,
   openProject,
   openTab,
@@ -16,7 +17,6 @@ import {
   closeAndSaveShape,
   expectSyncedArea,
   expectVertexCount,
-  getRadio,
   startWalkMode,
   tapPoints,
   walkThrough,

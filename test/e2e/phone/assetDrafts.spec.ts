@@ -3,6 +3,7 @@ import { DEMO_SITE_POSITION } from '../../../dev/phone/simulator/state';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
+  getRadio,
   getText,
   getTextbox,
   restartApp,
@@ -13,7 +14,6 @@ import {
 import {
   dropTree,
   expectServerRecords,
-  getRadio,
   openAsset,
   seedAssets,
   syncProject,

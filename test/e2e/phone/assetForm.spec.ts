@@ -2,6 +2,8 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
+  getHeading,
+  getRadio,
   getText,
   getTextbox,
   setSimulator,
@@ -11,8 +13,6 @@ import {
 import {
   dropTree,
   expectServerRecords,
-  getHeading,
-  getRadio,
   LIVE_OAK,
   openAsset,
   seedAssets,

@@ -3,8 +3,8 @@ import { DEMO_SITE_POSITION } from '../../../dev/phone/simulator/state';
 import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import { getMapMarker } from '../support/map';
-import { getText, getTextbox, setSimulator, tapButton } from '../support/phone';
-import { getRadio, LIVE_OAK, seedAssets, syncProject } from './assetSteps';
+import { getRadio, getText, getTextbox, setSimulator, tapButton } from '../support/phone';
+import { LIVE_OAK, seedAssets, syncProject } from './assetSteps';
 
 const valvePosition = getDestination(DEMO_SITE_POSITION, 180, 3219);
 

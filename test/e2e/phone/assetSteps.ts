@@ -1,17 +1,9 @@
 import { expect } from '@playwright/test';
 import { DEMO_SITE_POSITION } from '../../../dev/phone/simulator/state';
 import { pushRecords } from '../../../dev/seed/pushRecords';
-import { getButton, getText, tapButton } from '../support/phone';
+import { getButton, getHeading, getText, tapButton } from '../support/phone';
 
 export const LIVE_OAK = { speciesName: 'Quercus agrifolia', speciesRefId: 'quercus-agrifolia' };
-
-export function getRadio(page, name) {
-  return page.getByRole('radio', { name, exact: true });
-}
-
-export function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 /** Each of `fieldSets` defaults to a tree at the simulated position. Returns the ids. */
 export function seedAssets(firm, fieldSets) {

@@ -11,13 +11,14 @@ import {
 } from '../support/map';
 import {
   getButton,
+  getHeading,
   getText,
   openProject,
   restartApp,
   setSimulator,
   tapButton,
 } from '../support/phone';
-import { dropTree, getHeading, seedAssets, syncProject } from './assetSteps';
+import { dropTree, seedAssets, syncProject } from './assetSteps';
 import { getPositionEast, seedLawn } from './mapSteps';
 
 /** Seeds trees T-1, T-2 and so on at `distancesM` east of the user, and syncs them to `page`. */

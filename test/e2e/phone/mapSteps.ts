@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import { areaColors, getDestination, measureArea } from '@swardline/core';
 import { DEMO_SITE_POSITION } from '../../../dev/phone/simulator/state';
 import { pushRecords } from '../../../dev/seed/pushRecords';
-import { getTextbox, openProject, openTab, tapButton } from '../support/phone';
-import { expectServerRecords, getRadio } from './assetSteps';
+import { getRadio, getTextbox, openProject, openTab, tapButton } from '../support/phone';
+import { expectServerRecords } from './assetSteps';
 
 export function getPositionEast(distanceM) {
   return getDestination(DEMO_SITE_POSITION, 90, distanceM);

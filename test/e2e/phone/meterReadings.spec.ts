@@ -2,6 +2,7 @@ import { expectAccessible } from '../support/accessibility';
 import { expect } from '../support/fixtures';
 import {
   getButton,
+  getHeading,
   getText,
   getTextbox,
   restartApp,
@@ -9,7 +10,7 @@ import {
   tapButton,
   tapDialogButton,
 } from '../support/phone';
-import { expectServerRecords, getHeading } from './assetSteps';
+import { expectServerRecords } from './assetSteps';
 import { getReadingInput, pickReadingTime, submitReading, test as meterTest } from './meterSteps';
 
 const REDUCE_BY_17 = 'Reduce station run times by 17%';

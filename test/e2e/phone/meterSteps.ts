@@ -3,6 +3,7 @@ import { pushRecords } from '../../../dev/seed/pushRecords';
 import { getJuneTimestamp } from '../../support/waterFixtures';
 import { test as baseTest } from '../support/fixtures';
 import {
+  getHeading,
   getText,
   getTextbox,
   openProject,
@@ -11,7 +12,6 @@ import {
   tapButton,
   tapDialogButton,
 } from '../support/phone';
-import { getHeading } from './assetSteps';
 
 /** `readings` maps days of June 2026 to dial values. */
 async function seedMeter(firm, { readings = {}, budget = 30_000, ...fields }) {

@@ -3,8 +3,14 @@ import { pushRecords } from '../../../dev/seed/pushRecords';
 import { expectAccessible } from '../support/accessibility';
 import { expect } from '../support/fixtures';
 import { tapMapMarker } from '../support/map';
-import { getButton, getText, getTextbox, tapButton, tapDialogButton } from '../support/phone';
-import { getHeading } from './assetSteps';
+import {
+  getButton,
+  getHeading,
+  getText,
+  getTextbox,
+  tapButton,
+  tapDialogButton,
+} from '../support/phone';
 import { getReadingInput, submitReading, test } from './meterSteps';
 
 const OVER_BUDGET_READINGS = { 1: 0, 8: 9600 };

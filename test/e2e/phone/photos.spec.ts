@@ -3,6 +3,7 @@ import { expectAccessible } from '../support/accessibility';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
+  getHeading,
   getText,
   openProject,
   restartApp,
@@ -11,14 +12,7 @@ import {
   tapButton,
   tapDialogButton,
 } from '../support/phone';
-import {
-  dropTree,
-  expectServerRecords,
-  getHeading,
-  openAsset,
-  syncProject,
-  takePhotos,
-} from './assetSteps';
+import { dropTree, expectServerRecords, openAsset, syncProject, takePhotos } from './assetSteps';
 
 function createJpeg() {
   const create = { width: 80, height: 60, channels: 3, background: 'green' };

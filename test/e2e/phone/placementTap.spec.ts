@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { tapMapAt, tapMapOffset } from '../support/map';
-import { getButton, setSimulator, tapButton } from '../support/phone';
-import { expectServerRecords, getHeading, syncProject } from './assetSteps';
+import { getButton, getHeading, setSimulator, tapButton } from '../support/phone';
+import { expectServerRecords, syncProject } from './assetSteps';
 import { getPositionEast, matchPosition, saveAndExpectAsset, seedLawn } from './mapSteps';
 
 test('Tap-and-map puts the pin where tapped, inside an area too', async ({ phone, firm }) => {

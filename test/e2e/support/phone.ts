@@ -10,6 +10,14 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getHeading(page: Page, name: string | RegExp) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getRadio(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
 export function getTextbox(page: Page, name: string | RegExp) {
   return page.getByRole('textbox', { name });
 }
