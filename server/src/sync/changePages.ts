@@ -6,6 +6,7 @@ import type { Database } from '../db/database';
 const PAGE_BYTES_PER_CHANGE = 1024;
 const MIN_PAGE_BYTES = 64 * 1024;
 
+const CHANGE_JSON = sql<string>`concat('{"kind":"', kind, '","record":', record_json, '}')`;
 const SYNC_ORDER_WINDOW = sql`(order by sync_time_us rows unbounded preceding)`;
 const HAS_NEXT_ROW = sql<boolean>`lead(true, 1, false) over ${SYNC_ORDER_WINDOW}`;
 const PRECEDING_BYTES = sql<number>`
@@ -63,16 +64,15 @@ export async function readChangePage(db: Database, query: PageQuery): Promise<Ch
     .select([PRECEDING_BYTES.as('precedingBytes'), HAS_NEXT_ROW.as('hasNext')]);
   const rows = await db
     .selectFrom(measured.as('measured'))
-    .select(['kind', 'recordJson', 'syncTimeUs', 'hasNext'])
+    .select([CHANGE_JSON.as('changeJson'), 'syncTimeUs', 'hasNext'])
     .where('precedingBytes', '<', maxBytes)
     .orderBy('syncTimeUs')
     .limit(query.limit)
     .execute();
 
-  const changes = rows.map(({ kind, recordJson }) => `{"kind":"${kind}","record":${recordJson}}`);
   const lastRow = rows.at(-1);
   return {
-    changesJson: `[${changes.join(',')}]`,
+    changesJson: `[${rows.map(({ changeJson }) => changeJson).join(',')}]`,
     lastTimeUs: Number(lastRow?.syncTimeUs ?? query.afterTimeUs),
     more: lastRow?.hasNext ?? false,
   };
