@@ -10,5 +10,6 @@ export * from './placement';
 export * from './species';
 export * from './sync';
 export * from './theme';
+export * from './truncateMapLabel';
 export * from './units';
 export * from './water';

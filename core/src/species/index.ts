@@ -1,1 +1,2 @@
 export * from './speciesSearch';
+export { foldText } from './splitWords';

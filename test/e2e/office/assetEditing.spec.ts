@@ -253,6 +253,19 @@ test('saving over an edit that arrived meanwhile puts it in the sync log', async
   ]);
 });
 
+test('saving keeps a colleague’s change to another field', async ({ oakForm, records }) => {
+  const [original] = await records.list('asset');
+  await fillFields(oakForm, { Notes: 'From the office' });
+  await records.edit('asset', original, { attributes: { ...original.attributes, risk: 'high' } });
+  await expect(oakForm.getByText('Someone changed this while you were editing')).toBeVisible();
+
+  await saveAsset(oakForm);
+
+  expect(await records.list('asset')).toMatchObject([
+    { notes: 'From the office', attributes: { risk: 'high' } },
+  ]);
+});
+
 test('a deleted asset leaves the table and the server', async ({ openProjectPage, records }) => {
   const [assetId] = await records.add('asset', [OAK]);
   const page = await openProjectPage(`map/assets/${assetId}`);

@@ -7,6 +7,10 @@ test('sortRows compares the numbers within text by value, ignoring case', () => 
   expect(sortRows(['T-10', 't-9', 'T-0011'], getValue)).toEqual(['t-9', 'T-10', 'T-0011']);
 });
 
+test('sortRows ignores accents', () => {
+  expect(sortRows(['Zoe', 'Álvarez', 'Ana'], getValue)).toEqual(['Álvarez', 'Ana', 'Zoe']);
+});
+
 test.each([
   ['ascending', [0, 2, 10, null]],
   ['descending', [10, 2, 0, null]],

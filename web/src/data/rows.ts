@@ -1,4 +1,4 @@
-import { matchesQuery } from '@swardline/core';
+import { foldText, matchesQuery } from '@swardline/core';
 
 export type SortValue = string | number | null | undefined;
 export type SortDirection = 'ascending' | 'descending';
@@ -8,7 +8,9 @@ const PADDED_DIGIT_COUNT = 16;
 /** Comparing precomputed keys is several times faster than a numeric Intl.Collator. */
 function createSortKey(value: string | number): string | number {
   if (typeof value === 'number') return value;
-  return value.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
+  return foldText(value)
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }
 
 /** Sorts in natural order ("T-9" before "T-10"). Blank values come last in both directions. */

@@ -1,4 +1,11 @@
-import { applyOpacity, fontSizes, formatNumber, mapColors, type AssetType } from '@swardline/core';
+import {
+  applyOpacity,
+  fontSizes,
+  formatNumber,
+  mapColors,
+  truncateMapLabel,
+  type AssetType,
+} from '@swardline/core';
 import { Circle, Fill, Icon, Stroke, Style, Text } from 'ol/style';
 import { getPinUrl, PIN_SIZE_PX } from './pinImages';
 
@@ -17,7 +24,7 @@ export function getPinStyle(type: AssetType): Style {
 
 function createLabelText(text: string, offsetY = 0): Text {
   return new Text({
-    text,
+    text: truncateMapLabel(text),
     offsetY,
     font: LABEL_FONT,
     fill: new Fill({ color: mapColors.label }),

@@ -9,6 +9,7 @@ import {
   formatPosition,
   getNextLabel,
   isDuplicateLabel,
+  mergeAssetEdit,
   placementSchema,
   type Asset,
   type AssetFields,
@@ -67,17 +68,25 @@ export function AssetForm({ asset }: { asset?: Asset }) {
     form.setValue('label', nextLabel);
   }
 
-  async function saveAsset({ position, ...fields }: FormOutput) {
+  async function confirmSizes(fields: AssetFields): Promise<boolean> {
     const message = describeImplausibleSizes(fields, unitSystem, baseRecord);
-    if (
-      message &&
-      !(await confirm({ title: 'Check the size', message, confirmLabel: 'Save anyway' }))
-    ) {
-      return null;
-    }
+    if (!message) return true;
+    return confirm({
+      title: 'Is this size right?',
+      message,
+      confirmLabel: 'Save anyway',
+      cancelLabel: 'Correct it',
+    });
+  }
+
+  async function saveAsset({ position, ...fields }: FormOutput) {
+    if (!(await confirmSizes(fields))) return null;
     const isUnmoved = baseRecord && formatPosition(position) === formatPosition(baseRecord);
     const placement = isUnmoved ? placementSchema.parse(baseRecord) : createTapPlacement(position);
-    return editor.saveFields({ ...fields, ...placement });
+    const editedVersion = { ...fields, ...placement };
+    return editor.saveFields(
+      baseRecord && asset ? mergeAssetEdit(baseRecord, editedVersion, asset) : editedVersion,
+    );
   }
 
   return (

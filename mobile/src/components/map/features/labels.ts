@@ -1,4 +1,4 @@
-import type { Area, LatLng } from '@swardline/core';
+import { truncateMapLabel, type Area, type LatLng } from '@swardline/core';
 import RBush, { type BBox } from 'rbush';
 import type { MapLabel, MapViewport } from '../../../device/mapPort';
 import { DETAIL_ZOOM } from '../camera';
@@ -18,7 +18,6 @@ import { findTopmostArea } from './visibleAreas';
 export const ASSET_LABEL_OFFSET_DP = ASSET_PIN_DIAMETERS_DP.large / 2 + 1;
 
 const MAX_LABEL_COUNT = 50;
-const MAX_TEXT_LENGTH = 24;
 const LABEL_HEIGHT_DP = 16;
 const LABEL_PADDING_DP = 8;
 const CLUSTER_DIAMETER_DP = 40;
@@ -31,12 +30,6 @@ const WIDE_CHARACTER_WIDTH_DP = 8.5;
 
 /** The heights, as fractions of an area's height, at which its name is tried. */
 const SCANLINE_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
-
-function truncateText(text: string): string {
-  const characters = [...text];
-  if (characters.length <= MAX_TEXT_LENGTH) return text;
-  return `${characters.slice(0, MAX_TEXT_LENGTH - 1).join('')}…`;
-}
 
 function estimateLabelWidthDp(text: string): number {
   const wideCount = text.replace(/[a-z .,-]/g, '').length;
@@ -70,7 +63,7 @@ function findSpanMidpoints(ring: readonly Point[], y: number, minWidth: number):
 }
 
 function getAreaLabelCandidates(area: Area, projection: ScreenProjection): MapLabel[] {
-  const text = truncateText(area.name);
+  const text = truncateMapLabel(area.name);
   const ring = area.vertices.map(projection.project);
   const minY = Math.min(...ring.map((point) => point.y));
   const height = Math.max(...ring.map((point) => point.y)) - minY;
@@ -116,7 +109,7 @@ export function layOutLabels(
   if (viewport.zoom >= DETAIL_ZOOM) {
     for (const { key, position, asset } of pins) {
       if (asset.label)
-        tryAddLabel({ key, position, kind: 'asset', text: truncateText(asset.label) });
+        tryAddLabel({ key, position, kind: 'asset', text: truncateMapLabel(asset.label) });
     }
   }
   for (const area of visibleAreas) {
