@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { SimulatorPage } from './panel/SimulatorPage';
 import { previewPorts } from './ports';
 import { startSimulator } from './simulator/startSimulator';
+import { suppressEmulatedClicks } from './suppressEmulatedClicks';
 
 const MIN_PANEL_WINDOW_WIDTH_PX = 900;
 
@@ -16,5 +17,6 @@ if (window.innerWidth >= MIN_PANEL_WINDOW_WIDTH_PX) {
   registerRootComponent(SimulatorPage);
 } else {
   startSimulator();
+  suppressEmulatedClicks();
   registerRootComponent(PreviewApp);
 }

@@ -37,7 +37,7 @@ export async function getMetersPerPixel(page: Page): Promise<number> {
 }
 
 /** Returns the page point of `position`, measured from the user's marker. Needs a GPS fix. */
-export async function getPagePoint(page: Page, position: LatLng): Promise<Point> {
+async function getPagePoint(page: Page, position: LatLng): Promise<Point> {
   const userPoint = await getCenterPoint(getMapMarker(page, 'My position'));
   const userPosition = await page.evaluate(() => window.simulator.getState().position);
   const pixelsPerLatDeg = METERS_PER_DEGREE / (await getMetersPerPixel(page));
@@ -51,20 +51,20 @@ export async function getPagePoint(page: Page, position: LatLng): Promise<Point>
 /** Taps `position`, which must be in view. */
 export async function tapMapAt(page: Page, position: LatLng) {
   const { x, y } = await getPagePoint(page, position);
-  await page.mouse.click(x, y);
+  await page.touchscreen.tap(x, y);
 }
 
 /** Taps `offset` pixels from the centre of the map. */
 export async function tapMapOffset(page: Page, offset: Point = { x: 0, y: 0 }) {
   await expect(getMapMarker(page, 'Map scale')).toBeVisible();
   const { x, y } = await getCenterPoint(getMap(page));
-  await page.mouse.click(x + offset.x, y + offset.y);
+  await page.touchscreen.tap(x + offset.x, y + offset.y);
 }
 
 /** Taps a marker by position, because a neighbour's touch target may cover its element. */
 export async function tapMapMarker(page: Page, name: string | RegExp) {
   const { x, y } = await getCenterPoint(getMapMarker(page, name));
-  await page.mouse.click(x, y);
+  await page.touchscreen.tap(x, y);
 }
 
 /** Drags the map's content by about `offset` pixels. */
