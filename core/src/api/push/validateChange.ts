@@ -34,19 +34,19 @@ export function validateChange(
   nowMs: number,
   hashContent: (json: string) => string,
 ): ValidChange | PushRejection {
-  function reject(message: string): PushRejection {
+  function createInvalidRecordResult(message: string): PushRejection {
     const id = recordIdSchema.safeParse(input).data?.record.id ?? '';
     return createRejection(id, 'invalid_record', message);
   }
 
   const envelope = pushChangeSchema.safeParse(input);
   if (!envelope.success) {
-    return reject(formatValidationError(envelope.error));
+    return createInvalidRecordResult(formatValidationError(envelope.error));
   }
   const { kind, baseUpdatedAt, editId, replacedEditIds } = envelope.data;
   const validation = validateRecord(kind, envelope.data.record);
   if (!validation.ok) {
-    return reject(validation.message);
+    return createInvalidRecordResult(validation.message);
   }
   const { record } = validation;
   // The compiler cannot correlate `kind` with the schema that it selected.
@@ -61,7 +61,7 @@ export function validateChange(
   if (change.kind === 'area') {
     const measurement = measureArea(change.record.vertices);
     if (!measurement.ok) {
-      return reject(SHAPE_ERROR_MESSAGES[measurement.reason]);
+      return createInvalidRecordResult(SHAPE_ERROR_MESSAGES[measurement.reason]);
     }
     const { areaM2, perimeterM } = measurement;
     return { ...change, record: { ...change.record, areaM2, perimeterM } };
@@ -70,7 +70,7 @@ export function validateChange(
     change.kind === 'reading' &&
     Date.parse(change.record.readAt) > nowMs + READING_CLOCK_TOLERANCE_MS
   ) {
-    return reject('This reading is dated in the future. Correct its date.');
+    return createInvalidRecordResult('This reading is dated in the future. Correct its date.');
   }
   return change;
 }
