@@ -10,6 +10,13 @@ function isResponding(url: string): Promise<boolean> {
   );
 }
 
+/** Metro builds on the first request, which would otherwise leave the first page load blank. */
+async function prebuildBundle(pageUrl: string): Promise<void> {
+  const html = await (await fetch(pageUrl)).text();
+  const scriptPath = html.match(/<script src="([^"]+)"/)?.[1];
+  if (scriptPath) await (await fetch(new URL(scriptPath, pageUrl))).arrayBuffer();
+}
+
 /** Starts Metro in a child process that exits with this one, and resolves to the preview's URL. */
 export async function startPhonePreview(
   port: number,
@@ -22,5 +29,7 @@ export async function startPhonePreview(
 
   const url = `http://localhost:${port}`;
   while (!(await isResponding(url))) await setTimeout(POLL_INTERVAL_MS);
+  // The browser reports a build error when it requests the same bundle.
+  void Promise.allSettled([prebuildBundle(url)]);
   return url;
 }
