@@ -103,3 +103,16 @@ test('deletes a meter', async ({ dashboard }) => {
 
   await expect(getHeading(dashboard, 'No meters yet')).toBeVisible();
 });
+
+test('the form keeps its input when someone else deletes the meter', async ({
+  dashboard,
+  records,
+}) => {
+  await clickButton(dashboard, 'Edit meter and budgets');
+  await fillFields(dashboard, { Label: 'South lawn' });
+  const [meter] = await records.list('meter');
+  await records.edit('meter', meter, { deleted: true });
+
+  await expect(dashboard.getByText('Someone changed this while you were editing')).toBeVisible();
+  await expect(dashboard.getByLabel('Label', { exact: true })).toHaveValue('South lawn');
+});

@@ -1,5 +1,4 @@
 import { formatMeterScale, type MeterSummary } from '@swardline/core';
-import { useState } from 'react';
 import { IoCreateOutline, IoTrashOutline } from 'react-icons/io5';
 import { Button, IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -7,18 +6,17 @@ import { Stack } from '../../components/Layout';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { useDeleteRecord } from '../records/useDeleteRecord';
 import { MeterAdvice } from './MeterAdvice';
-import { MeterDialog } from './MeterDialog';
 import { MonthlyUsageCard } from './MonthlyUsageCard';
 import { ReadingTable } from './ReadingTable';
 
 interface MeterDashboardProps {
   summary: MeterSummary;
   currentMonth: string;
+  onEdit: () => void;
 }
 
-export function MeterDashboard({ summary, currentMonth }: MeterDashboardProps) {
+export function MeterDashboard({ summary, currentMonth, onEdit }: MeterDashboardProps) {
   const { meter, readings, forecast, note } = summary;
-  const [isEditing, setIsEditing] = useState(false);
   const deleteAction = useDeleteRecord();
 
   return (
@@ -33,7 +31,7 @@ export function MeterDashboard({ summary, currentMonth }: MeterDashboardProps) {
               variant="secondary"
               label="Edit meter and budgets"
               icon={IoCreateOutline}
-              onClick={() => setIsEditing(true)}
+              onClick={onEdit}
             />
             <IconButton
               label="Delete meter"
@@ -58,13 +56,6 @@ export function MeterDashboard({ summary, currentMonth }: MeterDashboardProps) {
         <ReadingTable
           summary={summary}
           onDelete={(record) => deleteAction.mutate({ kind: 'reading', record })}
-        />
-      )}
-      {isEditing && (
-        <MeterDialog
-          meter={meter}
-          currentMonth={currentMonth}
-          onClose={() => setIsEditing(false)}
         />
       )}
     </Stack>

@@ -19,6 +19,8 @@ export function MetersPage() {
   const selectedId = useParams()['*'];
   const navigate = useNavigate();
   const [isAdding, setIsAdding] = useState(false);
+  // Held here, so that the form keeps its input when someone else deletes the meter.
+  const [editedMeterId, setEditedMeterId] = useState<string | null>(null);
 
   const today = useProjectToday();
   const summaries = useMemo(
@@ -46,7 +48,12 @@ export function MetersPage() {
       <div className={styles.columns}>
         <MeterList summaries={summaries} getMeterPath={getMeterPath} />
         {selectedSummary ? (
-          <MeterDashboard key={selectedId} summary={selectedSummary} currentMonth={today.month} />
+          <MeterDashboard
+            key={selectedId}
+            summary={selectedSummary}
+            currentMonth={today.month}
+            onEdit={() => setEditedMeterId(selectedId)}
+          />
         ) : (
           <EmptyState
             icon={IoSpeedometerOutline}
@@ -69,6 +76,13 @@ export function MetersPage() {
           currentMonth={today.month}
           onSaved={({ id }) => navigate(getMeterPath(id))}
           onClose={() => setIsAdding(false)}
+        />
+      )}
+      {editedMeterId && (
+        <MeterDialog
+          meter={meter.byId.get(editedMeterId)}
+          currentMonth={today.month}
+          onClose={() => setEditedMeterId(null)}
         />
       )}
     </ProjectPage>
