@@ -16,6 +16,12 @@ export default defineConfig({
   base: '/office/',
   plugins: [react(), shareRoute],
   build: {
-    rolldownOptions: { input: { office: 'index.html', share: 'share.html' } },
+    rolldownOptions: {
+      input: { office: 'index.html', share: 'share.html' },
+      // React changes less often than the app, so its own chunk stays cached across releases.
+      output: {
+        codeSplitting: { groups: [{ name: 'react', test: /node_modules[\\/]react(-dom)?[\\/]/ }] },
+      },
+    },
   },
 });
