@@ -42,7 +42,7 @@ export async function signInDemoUsers(baseUrl: string): Promise<DemoClients> {
 }
 
 /** Creates a project with all three users as members, and returns its id. */
-export async function createCrewProject(
+export async function createProjectWithMembers(
   { manager, arborist, waterManager }: DemoClients,
   input: ProjectInput,
 ): Promise<string> {

@@ -19,7 +19,7 @@ export const DEMO_USERS = {
     role: 'field',
     description: 'field worker',
   },
-  newHire: {
+  nonMember: {
     email: 'new@example.com',
     displayName: 'Casey Tran',
     role: 'field',

@@ -5,7 +5,7 @@ import { createRandom, type Random } from '../random';
 import { createPdf } from './createPdf';
 import { createDemoAreas } from './demoAreas';
 import { createDemoAssets } from './demoAssets';
-import { createCrewProject, type DemoClients } from './demoFirm';
+import { createProjectWithMembers, type DemoClients } from './demoFirm';
 import { DEMO_USERS } from './demoLogins';
 import { createDemoMeter, DEMO_TIME_ZONE, METER_PLANS } from './demoMeters';
 import { pushRecords } from './pushRecords';
@@ -76,7 +76,7 @@ export async function seedDemoSite(clients: DemoClients): Promise<void> {
   const { manager, arborist, waterManager } = clients;
 
   const random = createRandom(1);
-  const projectId = await createCrewProject(clients, PROJECT);
+  const projectId = await createProjectWithMembers(clients, PROJECT);
   const { equipment, trees } = createDemoAssets(random);
   const equipmentIds = await pushRecords(waterManager, projectId, 'asset', equipment);
   const treeIds = await pushRecords(arborist, projectId, 'asset', trees);

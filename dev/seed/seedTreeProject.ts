@@ -1,4 +1,4 @@
-import { createCrewProject, type DemoClients } from './demoFirm';
+import { createProjectWithMembers, type DemoClients } from './demoFirm';
 import { DEMO_TIME_ZONE } from './demoMeters';
 import type { ImportedTree } from './parseTreeCsv';
 import { pushRecords } from './pushRecords';
@@ -16,7 +16,7 @@ export async function seedTreeProject(
   const projects = await clients.manager.listProjects();
   if (projects.some((project) => project.name === name)) return;
 
-  const projectId = await createCrewProject(clients, {
+  const projectId = await createProjectWithMembers(clients, {
     name,
     customerName: 'Imported inventories',
     waterDistrict: '',

@@ -6,7 +6,7 @@ import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { formatDateTime } from '../units';
 
-/** A calendar day in a project's time zone. Every `month` in this folder is in YYYY-MM format. */
+/** A calendar day in a project's time zone. Every `month` in this directory is in YYYY-MM format. */
 export interface ProjectDay {
   month: string;
   dayOfMonth: number;

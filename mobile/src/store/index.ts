@@ -30,7 +30,6 @@ export { draftPhotoSchema, type DraftPhoto } from './photos';
 export { hasSameContent } from './records/entryTransitions';
 export type { Chunk, RecordEntry } from './records/recordEntry';
 export type { DeletedParent } from './slices/projects';
-export type { Settings } from './slices/settings';
 export type { SyncProgress, SyncStatus } from './slices/syncStatus';
 export { StoreProvider, useAuth, useCurrentUser } from './StoreProvider';
 export { getErrorMessage } from './UserFacingError';

@@ -43,8 +43,10 @@ export async function refreshProjects(userStore: UserStore): Promise<void> {
   }
 }
 
-function getLineageIds(project: ProjectStore, entry: RecordEntry | undefined): string[] {
-  return entry ? [entry.record.id, ...getLineageIds(project, project.getParentEntry(entry))] : [];
+function getOwnAndAncestorIds(project: ProjectStore, entry: RecordEntry | undefined): string[] {
+  return entry
+    ? [entry.record.id, ...getOwnAndAncestorIds(project, project.getParentEntry(entry))]
+    : [];
 }
 
 /** Removes everything of a project that the user has left, except unsent work and its parents. */
@@ -63,7 +65,7 @@ export async function purgeSyncedData(project: ProjectStore): Promise<void> {
   await project.values.setValue(SYNC_LOG_VALUE, null);
   await project.removeEntries(() => {
     const keptIds = new Set(
-      project.getUnsentEntries().flatMap((entry) => getLineageIds(project, entry)),
+      project.getUnsentEntries().flatMap((entry) => getOwnAndAncestorIds(project, entry)),
     );
     return RECORD_KINDS.flatMap((kind) => project.getEntries(kind)).filter(
       ({ record }) => !keptIds.has(record.id),

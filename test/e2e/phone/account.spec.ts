@@ -48,9 +48,9 @@ test.describe('Sign in', () => {
 
 test.describe('Projects', () => {
   test('a user with no projects is told to ask the office', async ({ openPhone, firm }) => {
-    const newHire = await firm.addUser({ projectIds: [] });
+    const nonMember = await firm.addUser({ projectIds: [] });
     const phone = await openPhone();
-    await signIn(phone, newHire.credentials);
+    await signIn(phone, nonMember.credentials);
     await expect(getText(phone, 'No projects yet. Ask your office to add you.')).toBeVisible();
   });
 
