@@ -16,6 +16,11 @@ import {
 } from './assetFormValues';
 import { formatSize } from './formatAsset';
 
+export const TRUNK_MEASURE_OPTIONS = [
+  { value: 'diameter', label: 'Diameter' },
+  { value: 'circumference', label: 'Circumference' },
+] as const;
+
 /** The resolution of a diameter tape, in decimals of the display unit. */
 const DIAMETER_DECIMAL_COUNT = 1;
 const COMBINED_DIAMETER_DECIMAL_COUNT = 2;

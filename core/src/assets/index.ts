@@ -10,7 +10,12 @@ export {
 } from './assetFormValues';
 export * from './assetLabels';
 export * from './assetSearch';
-export { convertStemText, describeDerivedDiameter, describeImplausibleSizes } from './assetSizes';
+export {
+  convertStemText,
+  describeDerivedDiameter,
+  describeImplausibleSizes,
+  TRUNK_MEASURE_OPTIONS,
+} from './assetSizes';
 export * from './formatAsset';
 export * from './mergeAssetEdit';
 export * from './recentSpecies';

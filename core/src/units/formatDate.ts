@@ -1,8 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Dates spell the month, so day and month order is never ambiguous. */
 export function formatDate(date: Date): string {
@@ -20,6 +19,6 @@ export function formatCalendarDate(calendarDate: string): string {
 
 /** Formats the time from `timeMs` to `nowMs`: "just now", "3 days ago". */
 export function formatAge(timeMs: number, nowMs: number): string {
-  if (nowMs - timeMs < MS_PER_MINUTE) return 'just now';
+  if (nowMs - timeMs < millisecondsInMinute) return 'just now';
   return formatDistanceStrict(timeMs, nowMs, { addSuffix: true });
 }

@@ -3,6 +3,7 @@ import {
   describeDerivedDiameter,
   getLengthSymbol,
   LIMITS,
+  TRUNK_MEASURE_OPTIONS,
   type AssetAttributes,
   type AssetFormValues,
   type UnitSystem,
@@ -13,11 +14,6 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import styles from './TrunkFields.module.css';
-
-const MEASURE_OPTIONS = [
-  { value: 'diameter', label: 'Diameter' },
-  { value: 'circumference', label: 'Circumference' },
-] as const;
 
 export interface TrunkFieldsProps {
   unitSystem: UnitSystem;
@@ -61,7 +57,7 @@ export function TrunkFields({ unitSystem, storedAttributes }: TrunkFieldsProps) 
       <div className={styles.measure}>
         <SegmentedControl
           label="Measured as"
-          options={MEASURE_OPTIONS}
+          options={TRUNK_MEASURE_OPTIONS}
           value={measure}
           onChange={(value) => changeMeasure(value === 'circumference')}
         />

@@ -1,4 +1,4 @@
-import { convertStemText, getLengthSymbol, LIMITS } from '@swardline/core';
+import { convertStemText, getLengthSymbol, LIMITS, TRUNK_MEASURE_OPTIONS } from '@swardline/core';
 import { useController, useFieldArray } from 'react-hook-form';
 import type { AssetDraft } from '../../../components/assets/useAssetDrafts';
 import { Button } from '../../../components/Button';
@@ -7,11 +7,6 @@ import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { DerivedDiameter } from './DerivedDiameter';
 import type { AssetForm } from './useAssetForm';
-
-const MEASURE_OPTIONS = [
-  { value: 'diameter', label: 'Diameter' },
-  { value: 'circumference', label: 'Circumference' },
-] as const;
 
 /** How the trunk is measured, and its stems after the first. */
 export function TrunkFields({ form, initialDraft }: { form: AssetForm; initialDraft: AssetDraft }) {
@@ -37,7 +32,7 @@ export function TrunkFields({ form, initialDraft }: { form: AssetForm; initialDr
     <>
       <ChoiceField
         label="Trunk measured as"
-        options={MEASURE_OPTIONS}
+        options={TRUNK_MEASURE_OPTIONS}
         value={field.value ? 'circumference' : 'diameter'}
         onChange={(measure) => changeMeasure(measure === 'circumference')}
       />
