@@ -9,6 +9,7 @@ export * from './matchesQuery';
 export * from './placement';
 export * from './species';
 export * from './sync';
+export * from './TaskQueue';
 export * from './theme';
 export * from './truncateMapLabel';
 export * from './units';

@@ -1,4 +1,4 @@
-import { ApiError, userSchema, type LoginRequest, type User } from '@swardline/core';
+import { ApiError, TaskQueue, userSchema, type LoginRequest, type User } from '@swardline/core';
 import { z } from 'zod';
 import { createAuthApi, createUserApi } from '../api/createPhoneApi';
 import type { Unsubscribe } from '../device/ports';
@@ -8,7 +8,6 @@ import {
   FORMAT_VERSION_KEY,
   STORAGE_FORMAT_VERSION,
 } from '../store/storage/storageFormat';
-import { TaskQueue } from '../store/storage/TaskQueue';
 import { rethrowWithMessage, UserFacingError } from '../store/UserFacingError';
 import { UserStore, type StorePorts } from '../store/UserStore';
 

@@ -1,5 +1,4 @@
-import { fixSchema, type Fix } from '@swardline/core';
-import { TaskQueue } from '../store/storage/TaskQueue';
+import { fixSchema, TaskQueue, type Fix } from '@swardline/core';
 import type { StoragePort } from './ports';
 
 /** One key per minute bounds the size of each write, however long the walk is. */

@@ -1,6 +1,7 @@
 import {
   getParentRef,
   RECORD_KINDS,
+  TaskQueue,
   type RecordByKind,
   type RecordKind,
   type TaggedRecord,
@@ -13,7 +14,6 @@ import { projectStateChanged, type ProjectState } from './slices/projects';
 import { chunksChanged, chunksUnloaded } from './slices/records';
 import { READ_FAILED_MESSAGE } from './storage/guardStorage';
 import { getChunkKeyPrefix, getValueKeyPrefix } from './storage/storageFormat';
-import { TaskQueue } from './storage/TaskQueue';
 import { ValueStore } from './storage/ValueStore';
 import { rethrowWithMessage } from './UserFacingError';
 import type { UserStore } from './UserStore';

@@ -1,4 +1,4 @@
-import { canExportProject, exportQuerySchema } from '@swardline/core';
+import { canExportProject, exportQuerySchema, TaskQueue } from '@swardline/core';
 import contentDisposition from 'content-disposition';
 import type { RoutePlugin } from '../context';
 import { idParamsSchema } from '../http/schemas';
@@ -20,7 +20,7 @@ const FILE_FORMATS = {
 const UNSAFE_FILE_NAME_CHARACTERS = /[\p{Cc}\\/:*?"<>|]/gu;
 
 export const exportRoutes: RoutePlugin = async (app, { db, clock }) => {
-  let lastExport: Promise<unknown> = Promise.resolve();
+  const exportQueue = new TaskQueue();
 
   app.get(
     '/projects/:id/export',
@@ -36,11 +36,9 @@ export const exportRoutes: RoutePlugin = async (app, { db, clock }) => {
       const project = await authorizeProject(db, user, params.id, canExportProject);
       const { extension, mimeType, createFile } = FILE_FORMATS[query.format];
       // An export holds its project in memory, so exports run one at a time.
-      const pendingFile = lastExport.then(async () =>
+      const file = await exportQueue.runTask(async () =>
         createFile(await readProjectData(db, project), clock.now()),
       );
-      lastExport = Promise.allSettled([pendingFile]);
-      const file = await pendingFile;
       const fileName = `${project.name.replace(UNSAFE_FILE_NAME_CHARACTERS, '-')}.${extension}`;
       await reply
         .type(mimeType)

@@ -1,3 +1,4 @@
+import { TaskQueue } from '@swardline/core';
 import { useMemo, useState } from 'react';
 import { z } from 'zod';
 import type { TemporaryImage } from '../../device/ports';
@@ -10,7 +11,6 @@ import {
   useRecord,
   type DraftPhoto,
 } from '../../store';
-import { TaskQueue } from '../../store/storage/TaskQueue';
 import type { PhotoTarget } from './photoTarget';
 
 /** The photos of all unsaved forms. `parentId` is the id that the form's record will have. */

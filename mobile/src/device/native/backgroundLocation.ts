@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { colors } from '@swardline/core';
+import { colors, TaskQueue } from '@swardline/core';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { TaskQueue } from '../../store/storage/TaskQueue';
 import { createFixBuffer } from '../fixBuffer';
 import type { BackgroundLocationPort } from '../ports';
 import { convertPermission } from './convertPermission';

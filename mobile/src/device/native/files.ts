@@ -1,6 +1,6 @@
+import { TaskQueue } from '@swardline/core';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import { TaskQueue } from '../../store/storage/TaskQueue';
 import type { FileDownload, FilesPort, TemporaryImage } from '../ports';
 import { encodeJpeg } from './encodeJpeg';
 

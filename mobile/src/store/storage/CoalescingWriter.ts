@@ -1,5 +1,5 @@
+import { TaskQueue } from '@swardline/core';
 import type { StoragePort } from '../../device/ports';
-import { TaskQueue } from './TaskQueue';
 
 /** Writes keys in order, and skips a value that was replaced while it waited. */
 export class CoalescingWriter {

@@ -5,13 +5,13 @@ import {
   isAtVertexLimit,
   isFixFresh,
   MAX_FIX_AGE_MS,
+  TaskQueue,
   type Fix,
   type WalkFilter,
 } from '@swardline/core';
 import type { ActiveWalk } from '../../../components/areas/useActiveWalk';
 import type { AreaDraft } from '../../../components/areas/useAreaDraft';
 import type { Ports, Unsubscribe } from '../../../device/ports';
-import { TaskQueue } from '../../../store/storage/TaskQueue';
 import type { ShapeStore } from '../shape/shapeStore';
 
 /** Limits the fixes that are read again each second while the user stands still. */
